@@ -1,0 +1,33 @@
+import type { OnProgress } from '../progress';
+import { COLLECTIONS, type Shop } from '../shop';
+import { BACKUP_VERSION } from './format';
+
+const RECORDS_PER_PIECE = 200;
+
+/** Hands over the backup in pieces, a record to a line, so that it is never one huge string. */
+export async function writeBackup(
+  shop: Shop,
+  exportedAt: string,
+  append: (text: string) => void,
+  onProgress: OnProgress,
+): Promise<void> {
+  const total = COLLECTIONS.reduce((sum, collection) => sum + shop[collection].length, 0);
+  let written = 0;
+
+  const heading = { schemaVersion: BACKUP_VERSION, exportedAt, settings: shop.settings };
+  append(JSON.stringify(heading).slice(0, -1));
+  for (const collection of COLLECTIONS) {
+    const records = shop[collection];
+    append(`,\n"${collection}":[`);
+    for (let start = 0; start < records.length; start += RECORDS_PER_PIECE) {
+      const lines = records
+        .slice(start, start + RECORDS_PER_PIECE)
+        .map((record) => JSON.stringify(record));
+      append(`${start === 0 ? '' : ','}\n${lines.join(',\n')}`);
+      written += lines.length;
+      await onProgress(written / total);
+    }
+    append('\n]');
+  }
+  append('}\n');
+}

@@ -1,0 +1,44 @@
+import type { z } from 'zod';
+
+import { customerFormSchema } from '../../customers/form';
+import { LIMITS } from '../../limits';
+import { money } from '../../schema/fields';
+import { bookingItemSchema, bookingSchema, paymentSchema } from '../../schema/records';
+import { typedMeasure, typedMeasureOrBlank, typedMoneyOrBlank } from '../../schema/typed';
+import { readMeasure } from '../../typedNumber';
+
+// How the editor's text becomes values, by the records' own field rules.
+
+export const typedQuantity = typedMeasure('Quantity', bookingItemSchema.shape.quantity);
+
+/** The quantity one step up or down. It stops at the limits, and restarts from unreadable text. */
+export function steppedQuantity(typed: string, step: 1 | -1): string {
+  const reading = readMeasure(typed);
+  const from = 'value' in reading ? reading.value : 0;
+  const next = step === 1 ? Math.floor(from) + 1 : Math.ceil(from) - 1;
+  return String(Math.min(Math.max(next, 1), LIMITS.quantity));
+}
+
+/** Blank and 0 both mean that nothing was received. */
+export const typedAdvance = typedMoneyOrBlank
+  .transform((paise) => paise ?? 0)
+  .pipe(money('Amount'));
+
+export const itemDetailsSchema = bookingItemSchema
+  .omit({ bookingId: true, garmentTypeId: true, packageId: true, packagePrice: true })
+  .extend({
+    quantity: typedQuantity,
+    fabricMetres: typedMeasureOrBlank.pipe(
+      bookingItemSchema.shape.fabricMetres as z.ZodType<number | undefined, number | undefined>,
+    ),
+  });
+
+export const newCustomerSchema = customerFormSchema.pick({ name: true, phone: true });
+
+export const bookingDetailsSchema = bookingSchema
+  .pick({ dueDate: true, dueTime: true, trialDate: true, completionNotes: true })
+  .extend({
+    amount: typedAdvance,
+    paymentNote: paymentSchema.shape.note,
+    notes: bookingSchema.shape.notes,
+  });

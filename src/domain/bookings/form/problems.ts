@@ -1,0 +1,86 @@
+import { z } from 'zod';
+
+import { dueDateProblem } from './dueDate';
+import { bookingDetailsSchema, itemDetailsSchema, newCustomerSchema } from './fields';
+import { readItem, readService, type LineReading } from './lines';
+import type { BookingValues } from './values';
+import type { Day } from '../../dates';
+import { LIMITS } from '../../limits';
+import { findRecord } from '../../lookup';
+import type { Shop } from '../../shop';
+
+export interface FormProblem {
+  path: PropertyKey[];
+  message: string;
+}
+
+function fieldProblems(schema: z.ZodType, values: unknown, ...under: PropertyKey[]): FormProblem[] {
+  const issues = schema.safeParse(values).error?.issues ?? [];
+  return issues.map(({ path, message }) => ({ path: [...under, ...path], message }));
+}
+
+function lineProblems(reading: LineReading, ...under: PropertyKey[]): FormProblem[] {
+  return 'problem' in reading
+    ? [{ path: [...under, reading.field], message: reading.problem }]
+    : [];
+}
+
+function problemIf(message: string | false | undefined, field: string): FormProblem[] {
+  return message ? [{ path: [field], message }] : [];
+}
+
+function customerProblems(values: BookingValues, shop: Shop): FormProblem[] {
+  if (findRecord(shop, 'customers', values.customerId)) return [];
+  if (values.addingCustomer)
+    return fieldProblems(newCustomerSchema, values.newCustomer, 'newCustomer');
+  const typedNothing = values.customerQuery.trim() === '';
+  return problemIf(
+    typedNothing
+      ? "Type the customer's name or phone"
+      : 'Choose a customer below, or add a new one',
+    'customerQuery',
+  );
+}
+
+/** Everything that stops the form from being saved, from the top of the screen down. */
+export function bookingProblems(values: BookingValues, shop: Shop, today: Day): FormProblem[] {
+  const saved = findRecord(shop, 'bookings', values.id);
+
+  const paying = bookingDetailsSchema.shape.amount.safeParse(values.amount).data;
+  const paymentsFull = saved !== undefined && saved.payments.length >= LIMITS.payments;
+
+  return [
+    ...customerProblems(values, shop),
+    ...values.items.flatMap((line, position) => [
+      ...lineProblems(readItem(line, shop, saved), 'items', position),
+      ...fieldProblems(itemDetailsSchema, line, 'items', position),
+    ]),
+    ...values.services.flatMap((line, position) =>
+      lineProblems(readService(line, shop, saved), 'services', position),
+    ),
+    ...problemIf(dueDateProblem(values.dueDate, today, saved), 'dueDate'),
+    ...fieldProblems(bookingDetailsSchema, values),
+    ...problemIf(
+      Boolean(paying) && paymentsFull && `A booking can have at most ${LIMITS.payments} payments`,
+      'amount',
+    ),
+    ...problemIf(
+      paying === 0 &&
+        values.paymentNote.trim() !== '' &&
+        'Enter the amount received at shop, or clear this note',
+      'paymentNote',
+    ),
+  ];
+}
+
+/** The editor's schema. It asks for the latest records each time that it runs. */
+export function bookingFormSchema(
+  latest: () => { shop: Shop; today: Day },
+): z.ZodType<BookingValues, BookingValues> {
+  return z.custom<BookingValues>().superRefine((values, context) => {
+    const { shop, today } = latest();
+    for (const problem of bookingProblems(values, shop, today)) {
+      context.addIssue({ code: 'custom', ...problem });
+    }
+  });
+}

@@ -1,0 +1,82 @@
+import { saveCustomer } from '../../customers/form';
+import { withRecord } from '../../lists/edit';
+import { findRecord } from '../../lookup';
+import { Refusal } from '../../refusal';
+import type { Booking, BookingItem, BookingService } from '../../schema/records';
+import type { Change, Shop } from '../../shop';
+import { withPayment } from '../payments';
+import { totalOf } from '../pricing';
+import { bookingDetailsSchema, itemDetailsSchema, newCustomerSchema } from './fields';
+import { readItem, readService, type LineReading, type PricedLine } from './lines';
+import { bookingProblems } from './problems';
+import type { BookingValues } from './values';
+
+function priceOf(reading: LineReading): PricedLine {
+  if ('problem' in reading) throw new Refusal(reading.problem);
+  return reading;
+}
+
+function linesOf(
+  values: BookingValues,
+  shop: Shop,
+  saved: Booking | undefined,
+): Pick<Booking, 'items' | 'services' | 'priceSnapshot'> {
+  const items = values.items.map((line): BookingItem => ({
+    ...itemDetailsSchema.parse(line),
+    bookingId: values.id,
+    garmentTypeId: line.garmentTypeId,
+    packageId: line.packageId,
+    packagePrice: priceOf(readItem(line, shop, saved)).price,
+  }));
+  const services = values.services.map((line): BookingService => {
+    const { name, price, quantity } = priceOf(readService(line, shop, saved));
+    return { id: line.id, bookingId: values.id, serviceId: line.serviceId, name, price, quantity };
+  });
+  return { items, services, priceSnapshot: totalOf(items, services) };
+}
+
+/**
+ * Creates or updates a booking, with its new customer and its payment, as one change. The number,
+ * status and earlier payments come from the latest records, never from the form.
+ */
+export function saveBooking(values: BookingValues): Change {
+  return (shop, context) => {
+    const { now, today } = context;
+    const [problem] = bookingProblems(values, shop, today);
+    if (problem) throw new Refusal(problem.message, problem.path.join('.'));
+
+    const saved = findRecord(shop, 'bookings', values.id);
+    const known = findRecord(shop, 'customers', values.customerId);
+    const { amount, paymentNote, ...details } = bookingDetailsSchema.parse(values);
+    const number = shop.settings.nextBookingNumber;
+
+    const booking: Booking = {
+      ...(saved ?? {
+        id: values.id,
+        number,
+        status: 'Booked',
+        statusHistory: [{ status: 'Booked', at: now }],
+        createdAt: now,
+        payments: [],
+      }),
+      ...details,
+      ...linesOf(values, shop, saved),
+      customerId: known?.id ?? values.newCustomerId,
+      updatedAt: now,
+    };
+    const payment = { id: values.paymentId, amount, note: paymentNote };
+
+    return {
+      ...(!known &&
+        saveCustomer({ ...newCustomerSchema.parse(values.newCustomer), id: values.newCustomerId })(
+          shop,
+          context,
+        )),
+      ...(!saved && { settings: { ...shop.settings, nextBookingNumber: number + 1 } }),
+      bookings: withRecord(
+        shop.bookings,
+        amount > 0 ? withPayment(booking, payment, now) : booking,
+      ),
+    };
+  };
+}

@@ -1,0 +1,49 @@
+import { Refusal } from '../refusal';
+import type { Booking, Status } from '../schema/records';
+import type { Change } from '../shop';
+import { withPayment } from './payments';
+import { balanceOf } from './pricing';
+import { isActive, nextStatus, undoTarget } from './status';
+import { updateBooking } from './update';
+
+// Each move names the status it starts from. A second tap finds another status and does nothing.
+
+function withStatus(booking: Booking, status: Status, at: string): Booking {
+  return { ...booking, status, statusHistory: [...booking.statusHistory, { status, at }] };
+}
+
+function move(
+  id: string,
+  from: Status,
+  targetOf: (booking: Booking) => Status | undefined,
+  refusal: string,
+): Change {
+  return updateBooking(id, (booking, { now }) => {
+    if (booking.status !== from) return booking;
+    const target = targetOf(booking);
+    if (!target) throw new Refusal(refusal);
+    return withStatus(booking, target, now);
+  });
+}
+
+export function advanceBooking(id: string, from: Status): Change {
+  return move(id, from, () => nextStatus(from), 'This booking has no further step');
+}
+
+export function cancelBooking(id: string, from: Status): Change {
+  const target = isActive(from) ? 'Cancelled' : undefined;
+  return move(id, from, () => target, 'Only an active booking can be cancelled');
+}
+
+export function undoLastStatus(id: string, from: Status): Change {
+  return move(id, from, undoTarget, 'Only the last status change can be undone');
+}
+
+/** Takes the balance that the user was shown and marks the booking Collected, as one write. */
+export function collectWithBalance(id: string, amount: number): Change {
+  return updateBooking(id, (booking, { now, newId }) => {
+    if (booking.status !== 'Ready') return booking;
+    if (balanceOf(booking) !== amount) throw new Refusal('The balance has changed. Check it again');
+    return withStatus(withPayment(booking, { id: newId(), amount }, now), 'Collected', now);
+  });
+}

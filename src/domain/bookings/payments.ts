@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import { moneyAsTyped } from '../format';
+import { withoutRecord, withRecord } from '../lists/edit';
+import { Refusal } from '../refusal';
+import { paymentSchema, type Booking, type Payment } from '../schema/records';
+import { typedMoney, typedOptional } from '../schema/typed';
+import type { Change } from '../shop';
+import { paidOn, standingFrom, type Standing } from './pricing';
+import { updateBooking } from './update';
+
+export const paymentFormSchema = z.object({
+  id: z.string(),
+  amount: typedMoney('Amount', paymentSchema.shape.amount),
+  note: typedOptional(paymentSchema.shape.note),
+});
+
+export type PaymentValues = z.input<typeof paymentFormSchema>;
+export type PaymentInput = Pick<Payment, 'id' | 'amount' | 'note'>;
+
+export function paymentValues(id: string, saved?: Payment): PaymentValues {
+  return { id, amount: saved ? moneyAsTyped(saved.amount) : '', note: saved?.note ?? '' };
+}
+
+export function takesPayments({ status }: Pick<Booking, 'status'>): boolean {
+  return status !== 'Cancelled';
+}
+
+/** Adds the payment, or corrects the one with its id, which keeps its time. */
+export function withPayment(booking: Booking, input: PaymentInput, now: string): Booking {
+  const saved = booking.payments.find(({ id }) => id === input.id);
+  if (!saved && !takesPayments(booking)) {
+    throw new Refusal('A cancelled booking takes no new payments');
+  }
+  const payment = { ...input, bookingId: booking.id, receivedAt: saved?.receivedAt ?? now };
+  return { ...booking, payments: withRecord(booking.payments, payment) };
+}
+
+/** What the booking has received apart from one payment, which a form is adding or correcting. */
+export function paidApartFrom(booking: Booking, paymentId: string): number {
+  return paidOn({ payments: withoutRecord(booking.payments, paymentId) });
+}
+
+/** Where the money would stand if the amount as typed were saved. */
+export function standingWith(booking: Booking, id: string, typed: string): Standing | undefined {
+  const amount = paymentFormSchema.shape.amount.safeParse(typed).data;
+  if (amount === undefined) return undefined;
+  const paid = paidApartFrom(booking, id) + amount;
+  return standingFrom(booking.priceSnapshot.total, paid, !takesPayments(booking));
+}
+
+export function savePayment(bookingId: string, input: PaymentInput): Change {
+  return updateBooking(bookingId, (booking, { now }) => withPayment(booking, input, now));
+}
+
+export function deletePayment(bookingId: string, paymentId: string): Change {
+  return updateBooking(bookingId, (booking) => ({
+    ...booking,
+    payments: withoutRecord(booking.payments, paymentId),
+  }));
+}

@@ -1,0 +1,17 @@
+import { withRecord } from '../lists/edit';
+import { requireRecord } from '../lookup';
+import type { Booking } from '../schema/records';
+import type { Change, ChangeContext } from '../shop';
+
+/** Changes the latest copy of one booking. Handing the same booking back changes nothing. */
+export function updateBooking(
+  id: string,
+  update: (booking: Booking, context: ChangeContext) => Booking,
+): Change {
+  return (shop, context) => {
+    const booking = requireRecord(shop, 'bookings', id);
+    const updated = update(booking, context);
+    if (updated === booking) return {};
+    return { bookings: withRecord(shop.bookings, { ...updated, updatedAt: context.now }) };
+  };
+}

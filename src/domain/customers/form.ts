@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { withRecord } from '../lists/edit';
+import { findRecord } from '../lookup';
+import { customerSchema, type Customer } from '../schema/records';
+import { typedOptional } from '../schema/typed';
+import type { Change } from '../shop';
+
+export const customerFormSchema = z.object({
+  id: z.string(),
+  name: customerSchema.shape.name,
+  phone: customerSchema.shape.phone,
+  altPhone: typedOptional(customerSchema.shape.altPhone),
+  notes: typedOptional(customerSchema.shape.notes),
+});
+
+export type CustomerValues = z.input<typeof customerFormSchema>;
+export type CustomerInput = Omit<Customer, 'createdAt' | 'updatedAt'>;
+
+export function customerValues(id: string, saved?: Customer): CustomerValues {
+  return {
+    id,
+    name: saved?.name ?? '',
+    phone: saved?.phone ?? '',
+    altPhone: saved?.altPhone ?? '',
+    notes: saved?.notes ?? '',
+  };
+}
+
+export function saveCustomer(input: CustomerInput): Change {
+  return (shop, { now }) => {
+    const createdAt = findRecord(shop, 'customers', input.id)?.createdAt ?? now;
+    return { customers: withRecord(shop.customers, { ...input, createdAt, updatedAt: now }) };
+  };
+}

@@ -1,0 +1,105 @@
+import { SmallShop } from 'testing/smallShop';
+
+import { deleteRecord } from '../deletion';
+import { searchRegister, type RegisterView } from './register';
+import { suggestionsFor } from './suggestions';
+import { piecesInWork, saveGarmentType } from './types';
+
+let small: SmallShop;
+let ravi: string;
+beforeEach(() => {
+  small = new SmallShop();
+  ravi = small.addCustomer('Ravi Iyer', '9811200000');
+});
+
+const bookFabrics = (customerId: string, ...fabrics: string[]) =>
+  small.book({ customerId, items: fabrics.map((fabric) => small.item({ fabric })) });
+
+test("suggestions are the customer's own, then the most used, in one spelling each", () => {
+  bookFabrics(ravi, 'Khadi', 'white cotton', 'White Cotton ', 'White Cotton');
+  const { id } = bookFabrics(small.asha, 'Raw silk');
+  expect(suggestionsFor(small.shop, 'fabric', small.asha, '')).toEqual([
+    'Raw silk',
+    'White Cotton',
+    'Khadi',
+  ]);
+  expect(suggestionsFor(small.shop, 'fabric', small.asha, 'COT wh')).toEqual(['White Cotton']);
+  expect(suggestionsFor(small.shop, 'fabric', small.asha, 'khadi')).toEqual([]);
+  small.apply(deleteRecord('bookings', id));
+  expect(suggestionsFor(small.shop, 'fabric', small.asha, '')).toEqual(['White Cotton', 'Khadi']);
+});
+
+test('the most used come first among many', () => {
+  bookFabrics(
+    ravi,
+    ...Array.from({ length: 30 }, (_, position) => `Print ${position}`),
+    'Print 29',
+    'Print 29',
+    'Print 17',
+  );
+  expect(suggestionsFor(small.shop, 'fabric', '', '')).toMatchObject({
+    0: 'Print 29',
+    1: 'Print 17',
+    length: 8,
+  });
+});
+
+test('a new shop offers common collars and cuffs', () => {
+  expect(suggestionsFor(small.shop, 'collar', '', '')).toEqual([
+    'Regular',
+    'Spread',
+    'Button-down',
+    'Mandarin',
+  ]);
+  expect(suggestionsFor(small.shop, 'cuff', '', '')).toEqual([
+    'Round',
+    'Square',
+    'Angle cut',
+    'French',
+  ]);
+});
+
+test('the register filters, searches and follows edits', () => {
+  const trousers = small.item({
+    garmentTypeId: small.trouser,
+    packageId: small.trouserBasic,
+    fabric: 'Twill',
+    design: 'Pleated',
+    quantity: '3',
+  });
+  const { id } = small.book({ items: [small.item({ fabric: 'Linen' }), trousers] });
+  small.book({ customerId: ravi, items: [small.item({ fabric: 'Blue linen' })] }, 'Collected');
+  const find = (view: Partial<RegisterView>) =>
+    searchRegister(small.shop, { activeOnly: false, query: '', ...view }).map(
+      ({ item }) => item.fabric,
+    );
+
+  expect(find({})).toEqual(['Blue linen', 'Linen', 'Twill']);
+  expect(find({ activeOnly: true })).toEqual(['Linen', 'Twill']);
+  expect(find({ garmentTypeId: small.trouser })).toEqual(['Twill']);
+  expect(find({ query: 'PLEAT' })).toEqual(['Twill']);
+  expect(find({ query: 'linen asha' })).toEqual(['Linen']);
+  expect([...piecesInWork(small.shop).values()]).toEqual([1, 3]);
+
+  small.save({ ...small.reopen(id), items: [trousers] });
+  expect(find({})).toEqual(['Blue linen', 'Twill']);
+});
+
+test('no two garment types share a name', () => {
+  expect(() =>
+    small.apply(saveGarmentType({ id: small.newId(), name: 'SHIRT', active: true })),
+  ).toThrow('There is already a garment type called Shirt');
+  expect(
+    small.apply(saveGarmentType({ id: small.shirt, name: 'SHIRT', active: true })).garmentTypes[0]!
+      .name,
+  ).toBe('SHIRT');
+});
+
+test('only what no booking or package refers to can be deleted', () => {
+  small.book();
+  expect(() => small.apply(deleteRecord('stitchingPackages', small.shirtBasic))).toThrow('in use');
+  expect(() => small.apply(deleteRecord('extraServices', small.buttons))).toThrow('in use');
+  expect(() => small.apply(deleteRecord('garmentTypes', small.trouser))).toThrow('in use');
+  small.apply(deleteRecord('stitchingPackages', small.trouserBasic));
+  expect(small.apply(deleteRecord('garmentTypes', small.trouser)).garmentTypes).toHaveLength(4);
+});

@@ -1,0 +1,33 @@
+import { difference } from '../lists/difference';
+import { findRecord, RECORD_NOUNS } from '../lookup';
+import { Refusal } from '../refusal';
+import { settingsSchema } from '../schema/records';
+import { COLLECTIONS, type Change, type ChangeContext, type Shop } from '../shop';
+import { checkAgainst, checkRecord, type Checked } from './recordCheck';
+import { isInUse } from './usage';
+
+function refuseIfUnsound(checked: Checked<unknown>): void {
+  if ('problem' in checked) throw new Refusal(checked.problem);
+}
+
+/** The shop after a change, or the same shop if it changed nothing. Only what changed is checked. */
+export function applyChange(before: Shop, change: Change, context: ChangeContext): Shop {
+  const changed = change(before, context);
+  if (Object.keys(changed).length === 0) return before;
+  const after = { ...before, ...changed };
+
+  if (changed.settings) refuseIfUnsound(checkAgainst(settingsSchema, after.settings));
+  for (const collection of COLLECTIONS) {
+    const { removed, added } = difference<{ id: string }>(before[collection], after[collection]);
+    const unchanged = new Set(removed);
+    for (const record of added) {
+      if (!unchanged.has(record)) refuseIfUnsound(checkRecord(after, collection, record));
+    }
+    for (const { id } of removed) {
+      if (!findRecord(after, collection, id) && isInUse(after, collection, id)) {
+        throw new Refusal(`This ${RECORD_NOUNS[collection]} is in use, so it cannot be deleted`);
+      }
+    }
+  }
+  return after;
+}

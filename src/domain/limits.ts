@@ -1,0 +1,19 @@
+export const LIMITS = {
+  /** One price or payment, in paise: ₹99,99,999.99. */
+  money: 999_999_999,
+  quantity: 99,
+  fabricMetres: 50,
+  stock: 1_000_000,
+  items: 50,
+  services: 50,
+  payments: 200,
+  /** Keeps one booking far below the largest value that Android can read back. */
+  statusChanges: 2_000,
+  bookingNumber: 999_999_999,
+  currencySymbol: 8,
+  name: 80,
+  line: 120,
+  itemNotes: 500,
+  notes: 2_000,
+  backupMegabytes: 150,
+} as const;

@@ -1,0 +1,52 @@
+import { liveIndex, type LiveIndex } from './lists/liveIndex';
+import { Refusal } from './refusal';
+import type { Collection, Collections, RecordOf } from './shop';
+
+type IdIndex<Entry> = LiveIndex<Entry, Map<string, Entry>>;
+
+function idIndex<Entry extends { id: string }>(): IdIndex<Entry> {
+  return liveIndex({
+    create: () => new Map<string, Entry>(),
+    add: (byId, record: Entry) => byId.set(record.id, record),
+    remove: (byId, record) => byId.delete(record.id),
+  });
+}
+
+export const ID_INDEXES: { [Name in Collection]: IdIndex<RecordOf[Name]> } = {
+  customers: idIndex(),
+  garmentTypes: idIndex(),
+  stitchingPackages: idIndex(),
+  extraServices: idIndex(),
+  bookings: idIndex(),
+  products: idIndex(),
+  stockEntries: idIndex(),
+};
+
+export const RECORD_NOUNS: Record<Collection, string> = {
+  customers: 'customer',
+  garmentTypes: 'garment type',
+  stitchingPackages: 'package',
+  extraServices: 'service',
+  bookings: 'booking',
+  products: 'product',
+  stockEntries: 'stock entry',
+};
+
+export function findRecord<Name extends Collection>(
+  shop: Collections,
+  collection: Name,
+  id: string | undefined,
+): RecordOf[Name] | undefined {
+  return id ? ID_INDEXES[collection].of(shop[collection]).get(id) : undefined;
+}
+
+/** For a record that must be there, such as the one being changed or a booking's customer. */
+export function requireRecord<Name extends Collection>(
+  shop: Collections,
+  collection: Name,
+  id: string,
+): RecordOf[Name] {
+  const record = findRecord(shop, collection, id);
+  if (!record) throw new Refusal(`That ${RECORD_NOUNS[collection]} has been deleted`);
+  return record;
+}

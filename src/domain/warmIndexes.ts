@@ -1,0 +1,18 @@
+import { BOOKINGS_BY_CUSTOMER } from './customers/account';
+import { DIRECTORY } from './customers/search';
+import { REGISTER } from './garments/register';
+import { CHOICE_USAGE } from './garments/suggestions';
+import { ID_INDEXES } from './lookup';
+import type { Shop } from './shop';
+
+/** Builds a little more of the indexes, the soonest needed first. True when they are all whole. */
+export function warmIndexes({ customers, bookings }: Shop): boolean {
+  return (
+    ID_INDEXES.customers.warm(customers) &&
+    ID_INDEXES.bookings.warm(bookings) &&
+    DIRECTORY.warm(customers) &&
+    BOOKINGS_BY_CUSTOMER.warm(bookings) &&
+    CHOICE_USAGE.warm(bookings) &&
+    REGISTER.warm(bookings)
+  );
+}
