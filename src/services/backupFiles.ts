@@ -1,0 +1,51 @@
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { refuseOversizedBackup } from '@/domain/backup/format';
+import type { BackupFiles } from '@/stores/services';
+
+const EXPORTS_FOLDER = 'exports';
+/** Where expo-document-picker puts its copy of a picked file. */
+const PICKER_FOLDER = 'DocumentPicker';
+
+export const backupFiles: BackupFiles = {
+  pick: async () => {
+    // A JSON filter would grey out a backup that came through a chat app as plain bytes.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    if (!assets?.[0]) return undefined;
+    const copy = new File(assets[0].uri);
+    try {
+      refuseOversizedBackup(copy.size);
+      return await copy.text();
+    } finally {
+      copy.delete();
+    }
+  },
+
+  share: async (name, write) => {
+    // A folder of its own, since another app may still be reading today's earlier export.
+    const file = new File(Paths.cache, EXPORTS_FOLDER, randomUUID(), name);
+    file.create({ intermediates: true });
+    try {
+      await write((text) => file.write(text, { append: true }));
+    } catch (error) {
+      file.delete();
+      throw error;
+    }
+    await shareAsync(file.uri, {
+      mimeType: 'application/json',
+      UTI: 'public.json',
+      dialogTitle: name,
+    });
+    return file.size;
+  },
+
+  clearCache: () => {
+    for (const name of [EXPORTS_FOLDER, PICKER_FOLDER]) {
+      const folder = new Directory(Paths.cache, name);
+      if (folder.exists) folder.delete();
+    }
+  },
+};

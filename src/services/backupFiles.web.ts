@@ -1,0 +1,34 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { refuseOversizedBackup } from '@/domain/backup/format';
+import type { BackupFiles } from '@/stores/services';
+
+/** The browser reads a download from its address after the click, so the address is kept a while. */
+let lastDownload: string | undefined;
+
+function clearCache(): void {
+  if (lastDownload) URL.revokeObjectURL(lastDownload);
+}
+
+export const backupFiles: BackupFiles = {
+  pick: async () => {
+    const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
+    const asset = assets?.[0];
+    if (!asset?.file) return undefined;
+    URL.revokeObjectURL(asset.uri);
+    refuseOversizedBackup(asset.file.size);
+    return asset.file.text();
+  },
+
+  share: async (name, write) => {
+    const pieces: string[] = [];
+    await write((text) => pieces.push(text));
+    const file = new Blob(pieces, { type: 'application/json' });
+    clearCache();
+    lastDownload = URL.createObjectURL(file);
+    Object.assign(document.createElement('a'), { href: lastDownload, download: name }).click();
+    return file.size;
+  },
+
+  clearCache,
+};

@@ -1,0 +1,18 @@
+import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
+
+import type { Services } from '@/stores/services';
+
+import { backupFiles } from './backupFiles';
+import { deviceStorage } from './deviceStorage';
+
+export function deviceServices(): Services {
+  return {
+    storage: deviceStorage(),
+    files: backupFiles,
+    now: () => new Date(),
+    newId: randomUUID,
+    // Opens the dialler with the number filled in, which needs no permission.
+    dial: (phone) => Linking.openURL(`tel:${phone}`),
+  };
+}

@@ -1,0 +1,35 @@
+import { bestEffort } from '@/storage/bestEffort';
+import { createRepository } from '@/storage/repository';
+
+import { createDraftStore, type DraftStore } from './draftStore';
+import { createLaunchStore, type LaunchStore } from './launchStore';
+import { createQueue } from './queue';
+import type { Services } from './services';
+import { createShopStore, type ShopStore } from './shopStore';
+import { createWholeShop, type WholeShop } from './wholeShop';
+
+export interface AppStores extends Pick<Services, 'newId' | 'dial'> {
+  launch: LaunchStore;
+  shop: ShopStore;
+  draft: DraftStore;
+  wholeShop: WholeShop;
+  start: () => Promise<void>;
+}
+
+export function createAppStores(services: Services): AppStores {
+  const { storage, files, newId, dial } = services;
+  const repository = createRepository(storage, services);
+  const enqueue = createQueue();
+  const shop = createShopStore(repository, enqueue, services);
+  const draft = createDraftStore(repository, enqueue);
+  const launch = createLaunchStore({ storage, repository, shop, draft });
+  const wholeShop = createWholeShop({ services, repository, enqueue, shop, draft, launch });
+
+  async function start(): Promise<void> {
+    await launch.open();
+    // The app that an export was shared with may still have been reading it, so it waited until now.
+    await bestEffort(files.clearCache);
+  }
+
+  return { launch, shop, draft, wholeShop, newId, dial, start };
+}

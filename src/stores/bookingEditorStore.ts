@@ -1,0 +1,120 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { createFormControl } from 'react-hook-form';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { estimateOf, type Estimate } from '@/domain/bookings/form/estimate';
+import { bookingFormSchema } from '@/domain/bookings/form/problems';
+import { CUSTOMISATIONS, type BookingValues } from '@/domain/bookings/form/values';
+
+import type { AppStores } from './appStores';
+
+export type BookingForm = ReturnType<typeof createFormControl<BookingValues>>;
+
+export interface BookingEditorState {
+  estimate: Estimate;
+  hasChanges: boolean;
+  /** The one item whose fields are showing. */
+  openItemId: string | undefined;
+  customisationsOpen: boolean;
+  /** The item to scroll to, since the user has just asked for it. */
+  itemToShow: string | undefined;
+}
+
+/** One open editor. The form owns the values, so a keystroke redraws its field and not the editor. */
+export interface BookingEditorStore extends StoreApi<BookingEditorState> {
+  form: BookingForm;
+  schema: ReturnType<typeof bookingFormSchema>;
+  bookingId: string;
+  isNew: boolean;
+  /** A blank id goes back to the search field. */
+  chooseCustomer: (id: string) => void;
+  openItem: (id: string | undefined, how: { show: boolean }) => void;
+  showCustomisations: (open: boolean) => void;
+  /** Opens whatever is folded around a field, such as "items.3.collar". */
+  unfold: (field: string) => void;
+  /** Keeps the estimate and the draft up with the form. Returns the function that stops this. */
+  follow: () => () => void;
+  /** After Save or Discard: nothing more goes into the draft. */
+  finish: () => void;
+}
+
+export interface EditorOpening {
+  values: BookingValues;
+  isNew: boolean;
+  /** A resumed draft is unsaved work from its first moment. */
+  resumed?: boolean;
+  openItemId?: string;
+}
+
+export function createBookingEditorStore(
+  { shop, draft }: AppStores,
+  opening: EditorOpening,
+): BookingEditorStore {
+  const { values, isNew, resumed = false } = opening;
+  const schema = bookingFormSchema(shop.getState);
+  const form = createFormControl<BookingValues>({
+    defaultValues: values,
+    resolver: zodResolver(schema),
+    mode: 'onTouched',
+    shouldFocusError: false,
+  });
+  const store = createStore<BookingEditorState>(() => ({
+    estimate: estimateOf(values, shop.getState().shop),
+    hasChanges: resumed,
+    openItemId: opening.openItemId ?? (values.items.length === 1 ? values.items[0]?.id : undefined),
+    customisationsOpen: false,
+    itemToShow: opening.openItemId,
+  }));
+  const asOpened = JSON.stringify(values);
+  let finished = false;
+
+  function update(): void {
+    if (finished) return;
+    const current = form.getValues();
+    const json = JSON.stringify(current);
+    const hasChanges = resumed || json !== asOpened;
+    store.setState({ estimate: estimateOf(current, shop.getState().shop), hasChanges });
+    // The form changes its values in place, so the draft takes a copy.
+    if (isNew) draft.keep(hasChanges ? JSON.parse(json) : undefined);
+  }
+
+  return {
+    ...store,
+    form,
+    schema,
+    bookingId: values.id,
+    isNew,
+    chooseCustomer: (id) => {
+      form.setValue('customerId', id);
+      form.clearErrors(['customerQuery', 'newCustomer']);
+    },
+    openItem: (id, { show }) =>
+      store.setState({
+        openItemId: id,
+        customisationsOpen: false,
+        itemToShow: show ? id : undefined,
+      }),
+    showCustomisations: (customisationsOpen) => store.setState({ customisationsOpen }),
+    unfold: (field) => {
+      const [list, position, name = ''] = field.split('.');
+      if (list !== 'items') return;
+      const openItemId = form.getValues('items')[Number(position)]?.id;
+      store.setState({
+        openItemId,
+        customisationsOpen: CUSTOMISATIONS.includes(name),
+        itemToShow: undefined,
+      });
+    },
+    follow: () => {
+      const stops = [
+        form.subscribe({ formState: { values: true }, callback: update }),
+        shop.subscribe(update),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    finish: () => {
+      finished = true;
+      if (isNew) draft.keep(undefined);
+    },
+  };
+}

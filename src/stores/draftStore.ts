@@ -1,0 +1,46 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { bookingValuesSchema, type BookingValues } from '@/domain/bookings/form/values';
+import { findRecord } from '@/domain/lookup';
+import type { Shop } from '@/domain/shop';
+import { bestEffort } from '@/storage/bestEffort';
+import type { Repository } from '@/storage/repository';
+
+import type { Enqueue } from './queue';
+
+/** The unsaved new booking, if there is one. It outlives the app, but it is not a record. */
+export interface DraftStore extends StoreApi<{ draft: BookingValues | undefined }> {
+  load: (shop: Shop) => Promise<void>;
+  keep: (draft: BookingValues | undefined) => void;
+}
+
+export function createDraftStore(repository: Repository, enqueue: Enqueue): DraftStore {
+  const store = createStore<{ draft: BookingValues | undefined }>(() => ({ draft: undefined }));
+  let writeIsQueued = false;
+
+  function keep(draft: BookingValues | undefined): void {
+    if (draft === store.getState().draft) return;
+    store.setState({ draft });
+    // Keystrokes that arrive while a write waits its turn share that write.
+    if (writeIsQueued) return;
+    writeIsQueued = true;
+    void enqueue(() => {
+      writeIsQueued = false;
+      const latest = store.getState().draft;
+      return bestEffort(() => repository.writeDraft(latest && JSON.stringify(latest)));
+    });
+  }
+
+  function load(shop: Shop): Promise<void> {
+    return bestEffort(async () => {
+      const json = await repository.readDraft();
+      if (json === undefined) return;
+      const draft = bookingValuesSchema.parse(JSON.parse(json));
+      store.setState({ draft });
+      // The app was killed between saving the booking and clearing its draft.
+      if (findRecord(shop, 'bookings', draft.id)) keep(undefined);
+    });
+  }
+
+  return { ...store, load, keep };
+}

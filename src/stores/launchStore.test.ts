@@ -1,0 +1,108 @@
+import { saveBooking } from '@/domain/bookings/form/save';
+import { memoryMarker, memoryStore } from '@/storage/memoryStore';
+import { SmallShop } from 'testing/smallShop';
+import { settle, TestDevice } from 'testing/testDevice';
+
+async function usedAndroid() {
+  const small = new SmallShop();
+  const safetyStore = memoryStore();
+  const device = new TestDevice(memoryStore(), { safetyStore });
+  const stores = await device.launch();
+  await stores.wholeShop.replaceWith(small.shop);
+  await stores.shop.apply(saveBooking(small.form({ notes: 'Secret' })));
+  await settle();
+  return { small, device, safetyStore, stores, saved: stores.shop.getState().shop };
+}
+
+type Values = Map<string, string>;
+const bookingsPage = (values: Values) =>
+  [...values.keys()].find((key) => key.startsWith('bookings:'))!;
+
+test.each<[string, string, (values: Values) => unknown]>([
+  ['a wiped store', 'wiped', (values) => values.clear()],
+  ['a lost root', 'wiped', (values) => values.delete('root')],
+  ['a garbled root', 'unreadable', (values) => values.set('root', '{"version":1')],
+  ['a lost page', 'unreadable', (values) => values.delete(bookingsPage(values))],
+  ['a garbled page', 'unreadable', (values) => values.set(bookingsPage(values), '[{')],
+  [
+    'a page that is short of records',
+    'unreadable',
+    (values) => values.set(bookingsPage(values), '[]'),
+  ],
+  ['a newer format', 'newer', (values) => values.set('root', '{"version":2}')],
+])(
+  '%s opens recovery, which writes nothing until the safety copy is restored',
+  async (_damage, problem, damage) => {
+    const { device, safetyStore, saved } = await usedAndroid();
+    damage(device.store.values);
+    const before = [new Map(device.store.values), new Map(safetyStore.values)];
+
+    const { launch, wholeShop } = await device.launch();
+    await launch.open();
+    await settle();
+    const { phase } = launch.getState();
+    expect(phase).toMatchObject({
+      name: 'recovery',
+      problem,
+      safetyCopy: { savedAt: device.services().now().toISOString() },
+    });
+    expect([device.store.values, safetyStore.values]).toEqual(before);
+
+    await wholeShop.replaceWith((phase as any).safetyCopy.shop);
+    expect(launch.getState().phase.name).toBe('ready');
+    expect((await device.launch()).shop.getState().shop).toEqual(saved);
+  },
+);
+
+test('a failed read is no first launch, and Try again can get past it', async () => {
+  const { device, saved } = await usedAndroid();
+  jest.spyOn(device.store, 'read').mockRejectedValueOnce(new Error('Locked'));
+  const { launch, shop } = await device.launch();
+  expect(launch.getState().phase).toMatchObject({ problem: 'unreadable' });
+  await launch.open();
+  expect(shop.getState().shop).toEqual(saved);
+});
+
+test.each(['the marker', 'the version key', 'the safety copy'])(
+  '%s alone shows that a store without a root was used',
+  async (witness) => {
+    const { safetyStore } = await usedAndroid();
+    const store = memoryStore(
+      new Map(witness === 'the version key' ? [['schemaVersion', '1']] : []),
+    );
+    const place = {
+      marker: memoryMarker(witness === 'the marker'),
+      safetyStore: witness === 'the safety copy' ? safetyStore : undefined,
+    };
+    expect((await new TestDevice(store, place).launch()).launch.getState().phase).toMatchObject({
+      problem: 'wiped',
+    });
+  },
+);
+
+test('a first launch that cannot write says so', async () => {
+  const device = new TestDevice();
+  device.store.failWrite();
+  expect((await device.launch()).launch.getState().phase.name).toBe('storageUnavailable');
+});
+
+test('a save does not wait for the safety copy', async () => {
+  const { small, safetyStore, stores } = await usedAndroid();
+  jest.spyOn(safetyStore, 'write').mockReturnValue(new Promise(() => undefined));
+  await stores.shop.apply(saveBooking(small.form()));
+  await stores.shop.apply(saveBooking(small.form()));
+  expect(stores.shop.getState().shop.bookings).toHaveLength(3);
+});
+
+test('erase leaves no record, draft or cached file, in the store or the safety copy', async () => {
+  const { small, device, safetyStore, stores } = await usedAndroid();
+  stores.draft.keep(small.form({ notes: 'Secret' }));
+  await settle();
+  const everything = () => [...device.store.values.values(), ...safetyStore.values.values()].join();
+  expect(everything()).toMatch(/Secret.*Secret.*Secret/s);
+
+  await stores.wholeShop.erase();
+  expect(everything()).not.toMatch(/Secret|Asha|Shirt basic/);
+  expect(device.cacheClears).toBe(2);
+  expect((await device.launch()).shop.getState().shop.settings.nextBookingNumber).toBe(1);
+});

@@ -1,0 +1,74 @@
+import { saveBooking } from '@/domain/bookings/form/save';
+import { advanceBooking } from '@/domain/bookings/moves';
+import { SmallShop } from 'testing/smallShop';
+import { settle, TestDevice } from 'testing/testDevice';
+
+async function openShop() {
+  const small = new SmallShop();
+  const device = new TestDevice();
+  const stores = await device.launch();
+  await stores.wholeShop.replaceWith(small.shop);
+  await settle();
+  return { small, device, ...stores };
+}
+
+test.each([1, 2])(
+  'when write %i of a save fails, nothing changes, no number is used and the queue goes on',
+  async (nth) => {
+    const { small, device, shop } = await openShop();
+    const form = small.form();
+    device.store.failWrite(nth);
+    await expect(shop.apply(saveBooking(form))).rejects.toThrow(
+      'Could not save — storage full or unavailable',
+    );
+    expect(shop.getState().shop).toBe(small.shop);
+    expect((await device.launch()).shop.getState().shop).toEqual(small.shop);
+    await shop.apply(saveBooking(form));
+    expect(shop.getState().shop.bookings).toMatchObject([{ number: 1 }]);
+  },
+);
+
+test('changes made at once each see the one before', async () => {
+  const { small, shop } = await openShop();
+  const [first, second] = [small.form({ amount: '300' }), small.form()];
+  const changes = [
+    saveBooking(first),
+    saveBooking(first),
+    saveBooking(second),
+    advanceBooking(first.id, 'Booked'),
+    advanceBooking(first.id, 'Booked'),
+  ];
+  await Promise.all(changes.map(shop.apply));
+  expect(shop.getState().shop.bookings).toMatchObject([
+    { number: 1, status: 'InProgress', payments: { length: 1 } },
+    { number: 2 },
+  ]);
+});
+
+describe('the draft', () => {
+  test('comes back after a kill', async () => {
+    const { small, device, draft } = await openShop();
+    const form = small.form({ notes: 'Half' });
+    draft.keep(small.form());
+    draft.keep(form);
+    await settle();
+    expect((await device.launch()).draft.getState().draft).toEqual(form);
+  });
+
+  test('does not come back once its booking has been saved', async () => {
+    const { small, device, draft, shop } = await openShop();
+    const form = small.form();
+    draft.keep(form);
+    await shop.apply(saveBooking(form));
+    expect((await device.launch()).draft.getState().draft).toBeUndefined();
+  });
+
+  test('goes with an import, even if the app is killed right after the commit', async () => {
+    const { small, device, draft, wholeShop } = await openShop();
+    draft.keep(small.form());
+    jest.spyOn(device.store, 'remove').mockRejectedValue(new Error('Killed'));
+    await wholeShop.replaceWith(small.shop);
+    expect(draft.getState().draft).toBeUndefined();
+    expect((await device.launch()).draft.getState().draft).toBeUndefined();
+  });
+});

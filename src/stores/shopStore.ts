@@ -1,0 +1,64 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { dayOf, type Day } from '@/domain/dates';
+import { applyChange } from '@/domain/integrity/applyChange';
+import type { OnProgress } from '@/domain/progress';
+import { newShop, type Change, type Shop } from '@/domain/shop';
+import type { Repository } from '@/storage/repository';
+
+import type { Enqueue } from './queue';
+import type { Services } from './services';
+
+export interface ShopState {
+  shop: Shop;
+  today: Day;
+}
+
+export interface ShopStore extends StoreApi<ShopState> {
+  load: () => Promise<void>;
+  /** The one path of every change: check it, save it, and only then show it. */
+  apply: (change: Change) => Promise<void>;
+  replace: (shop: Shop, onProgress?: OnProgress) => Promise<void>;
+  refreshToday: () => void;
+}
+
+export function createShopStore(
+  repository: Repository,
+  enqueue: Enqueue,
+  { now, newId }: Services,
+): ShopStore {
+  // No screen sees this first shop: the app waits for `load`.
+  const store = createStore<ShopState>(() => ({ shop: newShop(() => ''), today: dayOf(now()) }));
+
+  function show(shop: Shop): void {
+    store.setState({ shop, today: dayOf(now()) });
+    void enqueue(repository.tidy);
+  }
+
+  return {
+    ...store,
+    load: () => enqueue(async () => show(await repository.load())),
+    apply: (change) =>
+      enqueue(async () => {
+        const moment = now();
+        const before = store.getState().shop;
+        const after = applyChange(before, change, {
+          now: moment.toISOString(),
+          today: dayOf(moment),
+          newId,
+        });
+        if (after === before) return;
+        await repository.save(after);
+        show(after);
+      }),
+    replace: (shop, onProgress) =>
+      enqueue(async () => {
+        await repository.replace(shop, onProgress);
+        show(shop);
+      }),
+    refreshToday: () => {
+      const today = dayOf(now());
+      if (today !== store.getState().today) store.setState({ today });
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { backupFileName } from '@/domain/backup/format';
+import { readBackup, type Backup } from '@/domain/backup/read';
+import { writeBackup } from '@/domain/backup/write';
+import { dayOf } from '@/domain/dates';
+import type { OnProgress } from '@/domain/progress';
+import { newShop, type Shop } from '@/domain/shop';
+import { bestEffort } from '@/storage/bestEffort';
+import type { Repository } from '@/storage/repository';
+
+import type { DraftStore } from './draftStore';
+import type { LaunchStore } from './launchStore';
+import type { Enqueue } from './queue';
+import type { Services } from './services';
+import type { ShopStore } from './shopStore';
+
+/** The actions that take or replace every record at once. */
+export interface WholeShop {
+  /** Gives the size of the file in bytes. */
+  exportBackup: (onProgress: OnProgress) => Promise<number>;
+  /** Checks the file that the user picks, and changes nothing. Undefined if they cancel. */
+  pickBackup: (onProgress: OnProgress) => Promise<Backup | undefined>;
+  replaceWith: (shop: Shop, onProgress?: OnProgress) => Promise<void>;
+  erase: () => Promise<void>;
+}
+
+interface Parts {
+  services: Services;
+  repository: Repository;
+  enqueue: Enqueue;
+  shop: ShopStore;
+  draft: DraftStore;
+  launch: LaunchStore;
+}
+
+export function createWholeShop({
+  services,
+  repository,
+  enqueue,
+  shop,
+  draft,
+  launch,
+}: Parts): WholeShop {
+  const { files, now, newId } = services;
+
+  async function replaceWith(next: Shop, onProgress?: OnProgress): Promise<void> {
+    await shop.replace(next, onProgress);
+    draft.keep(undefined);
+    launch.setState({ phase: { name: 'ready' } });
+  }
+
+  return {
+    exportBackup: (onProgress) =>
+      files.share(backupFileName(dayOf(now())), (append) =>
+        writeBackup(shop.getState().shop, now().toISOString(), append, onProgress),
+      ),
+    pickBackup: async (onProgress) => {
+      const text = await files.pick();
+      if (text === undefined) return undefined;
+      await onProgress(0);
+      return readBackup(text, onProgress);
+    },
+    replaceWith,
+    erase: async () => {
+      await replaceWith(newShop(newId));
+      // Unlike any other change, this one is not done until the old records are gone everywhere.
+      // The queue gets to this after it has removed the old pages.
+      await enqueue(repository.purge);
+      await bestEffort(files.clearCache);
+    },
+  };
+}
