@@ -1,0 +1,82 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { deviceServices } from '@/services';
+import { createAppStores } from '@/stores/appStores';
+import { disk } from 'testing/fakeFileSystem';
+import { flush, renderApp, tap, type } from 'testing/renderApp';
+
+// The app as a phone runs it: native components, and the services on AsyncStorage and files.
+
+async function launch() {
+  const stores = createAppStores(deviceServices());
+  await stores.start();
+  await renderApp(stores);
+}
+
+async function restart() {
+  screen.unmount();
+  await launch();
+}
+
+async function takeBooking() {
+  await tap('New booking');
+  await type('Customer name or phone', 'Asha Rao 90000 54321');
+  await tap('Shirt', 'New package');
+  await type('Name', 'Shirt basic');
+  await type('Price', '400');
+  await tap('Save package', 'Increase quantity');
+  await type('Amount received at shop', '300');
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  disk.reset();
+  await AsyncStorage.clear();
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a booking is taken, paid, collected and found again after a restart', async () => {
+  await launch();
+  await takeBooking();
+  expect(screen.getByLabelText('Estimated total ₹800')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Balance ₹500')).toBeOnTheScreen();
+
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+  await tap('Save booking');
+  expect(screen.getByText('Could not save — storage full or unavailable')).toBeOnTheScreen();
+
+  await tap('Save booking', 'Record payment');
+  await type('Amount received at shop', '100');
+  await tap(
+    'Save payment',
+    'Mark in progress',
+    'Mark ready',
+    'Mark collected',
+    '₹400 received at shop, collect',
+  );
+
+  await restart();
+  await tap('Bookings', 'Collected', /^Booking 1,.* Asha Rao, Shirt × 2/);
+  expect(screen.getByLabelText('Paid ₹800')).toBeOnTheScreen();
+});
+
+test('on Android, a database that deleted itself is restored from the safety copy', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await launch();
+  await takeBooking();
+  await tap('Save booking');
+  await flush();
+  await AsyncStorage.clear();
+
+  await restart();
+  expect(screen.getByText('Your records are missing')).toBeOnTheScreen();
+  expect(screen.getAllByRole('button')[0]).toHaveAccessibleName('Restore safety copy');
+  expect(
+    screen.getByText(/^It is from \d+ \w+ \d{4}, .* holds 1 booking and 1 customer\.$/),
+  ).toBeOnTheScreen();
+  await tap('Restore safety copy');
+  expect(screen.getByRole('button', { name: 'Booked: 1' })).toBeOnTheScreen();
+});

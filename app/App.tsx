@@ -1,0 +1,58 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { BehindDialogs } from '@/components/Dialog';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { ICON_FONT } from '@/components/Icon';
+import { TapShield } from '@/components/TapShield';
+import { Toasts } from '@/components/Toasts';
+import { StoresContext } from '@/hooks/useStores';
+import type { AppStores } from '@/stores/appStores';
+import { paperTheme } from '@/theme/libraryThemes';
+import { palette } from '@/theme/palette';
+import { FONT_FILES } from '@/theme/type';
+
+import { Navigator } from './Navigator';
+import { LaunchProblemScreen } from './recovery/LaunchProblemScreen';
+
+const FONTS = { ...FONT_FILES, ...ICON_FONT };
+
+export function App({ stores }: { stores: AppStores }): ReactElement {
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const { phase } = useStore(stores.launch);
+  // The system's fonts are better than no order book.
+  const canDraw = (fontsLoaded || fontError !== null) && phase.name !== 'opening';
+
+  useEffect(() => {
+    if (canDraw) hideSplash();
+  }, [canDraw]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style="dark" />
+      <SafeAreaProvider>
+        <StoresContext value={stores}>
+          <ErrorBoundary>
+            <PaperProvider theme={paperTheme}>
+              <BehindDialogs>
+                {canDraw &&
+                  (phase.name === 'ready' ? <Navigator /> : <LaunchProblemScreen phase={phase} />)}
+              </BehindDialogs>
+            </PaperProvider>
+          </ErrorBoundary>
+        </StoresContext>
+        <TapShield />
+        <Toasts />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: palette.page } });

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { Figure } from '@/components/Figure';
+import { Text } from '@/components/Text';
+import type { Standing } from '@/domain/bookings/pricing';
+import { useMoney } from '@/hooks/useStores';
+import type { Tone } from '@/theme/palette';
+
+const LABELS = { balance: 'Balance', excess: 'Advance excess' } as const;
+
+export function standingWords(
+  { kind, amount }: Standing,
+  money: (paise: number) => string,
+): string {
+  return kind === 'received'
+    ? `${money(amount)} received at shop`
+    : `${LABELS[kind]} ${money(amount)}`;
+}
+
+export function standingTone({ kind, amount }: Standing): Tone {
+  if (kind === 'balance') return amount === 0 ? 'green' : 'bronze';
+  return kind === 'excess' ? 'amber' : 'softInk';
+}
+
+/** Said beside an amount that is being typed, before it is saved. */
+export function excessNotice(
+  standing: Standing | undefined,
+  money: (paise: number) => string,
+): string | false {
+  return (
+    standing?.kind === 'excess' &&
+    `That is ${money(standing.amount)} more than the total. You can still save.`
+  );
+}
+
+export function StandingFigure({
+  standing,
+  stacked,
+}: {
+  standing: Standing;
+  stacked?: 'right';
+}): ReactElement {
+  const money = useMoney();
+  if (standing.kind === 'received')
+    return <Text as="amount">{standingWords(standing, money)}</Text>;
+  return (
+    <Figure
+      large
+      stacked={stacked}
+      label={LABELS[standing.kind]}
+      value={money(standing.amount)}
+      tone={standingTone(standing)}
+    />
+  );
+}

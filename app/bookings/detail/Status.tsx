@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Timeline } from '@/components/Timeline';
+import { advanceBooking, undoLastStatus } from '@/domain/bookings/moves';
+import { balanceOf } from '@/domain/bookings/pricing';
+import { nextStatus, STATUS_LABELS, timelineOf, undoTarget } from '@/domain/bookings/status';
+import type { Booking } from '@/domain/schema/records';
+import { joinPresent } from '@/domain/text';
+import { useApply } from '@/hooks/useApply';
+
+import { CollectDialog } from '../CollectDialog';
+
+export function NextStatusButton({ booking }: { booking: Booking }): ReactElement | null {
+  const apply = useApply();
+  const [collecting, setCollecting] = useState(false);
+  const { id, status } = booking;
+  const next = nextStatus(status);
+  if (!next) return null;
+
+  const word = STATUS_LABELS[next].toLowerCase();
+  const asksAboutMoney = next === 'Collected' && balanceOf(booking) > 0;
+  return (
+    <>
+      <Button
+        // A new button for each step, so that a key held down on one does not press the next.
+        key={status}
+        title={`Mark ${word}`}
+        onPress={() =>
+          asksAboutMoney ? setCollecting(true) : apply(advanceBooking(id, status), `Marked ${word}`)
+        }
+      />
+      {collecting && <CollectDialog booking={booking} onClose={() => setCollecting(false)} />}
+    </>
+  );
+}
+
+export function StatusCard({ booking }: { booking: Booking }): ReactElement {
+  const apply = useApply();
+  const { id, status, payments } = booking;
+  const earlier = undoTarget(booking);
+  return (
+    <Card title="Progress">
+      <Timeline steps={timelineOf(booking)} />
+      {earlier && (
+        <Button
+          kind="secondary"
+          title="Undo last status"
+          onPress={() =>
+            apply(
+              undoLastStatus(id, status),
+              joinPresent(
+                [
+                  `Now ${STATUS_LABELS[earlier]} again.`,
+                  payments.length > 0 && 'Payments stay as recorded.',
+                ],
+                ' ',
+              ),
+            )
+          }
+        />
+      )}
+    </Card>
+  );
+}

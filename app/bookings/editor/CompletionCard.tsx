@@ -1,0 +1,48 @@
+import { memo, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { DateField } from '@/components/form/DateField';
+import { TextField } from '@/components/form/TextField';
+import { Row } from '@/components/layout';
+import { Warning } from '@/components/Notice';
+import { dueDateWarning, trialDateWarning } from '@/domain/bookings/form/dueDate';
+import { dueDateChoices } from '@/domain/bookings/form/values';
+import { useToday } from '@/hooks/useStores';
+
+import { useEditor, useSavedBooking } from './editorContext';
+
+export const CompletionCard = memo(function CompletionCard(): ReactElement {
+  const { control } = useEditor().form;
+  const today = useToday();
+  const saved = useSavedBooking();
+  const dueDate = useWatch({ control, name: 'dueDate', exact: true });
+
+  function underDueDate(chosen: string, choose: (day: string) => void): ReactElement {
+    return (
+      <>
+        <Warning message={dueDateWarning(chosen, today, saved)} />
+        <Row wrap>
+          {dueDateChoices(today).map(({ label, day }) => (
+            <Chip key={label} title={label} selected={day === chosen} onPress={() => choose(day)} />
+          ))}
+        </Row>
+      </>
+    );
+  }
+
+  return (
+    <Card title="Expected completion">
+      <DateField control={control} name="dueDate" label="Due date" required below={underDueDate} />
+      <DateField control={control} name="dueTime" label="Due time" mode="time" />
+      <DateField
+        control={control}
+        name="trialDate"
+        label="Trial date"
+        below={(trialDate) => <Warning message={trialDateWarning(trialDate, dueDate)} />}
+      />
+      <TextField control={control} name="completionNotes" label="Completion notes" kind="notes" />
+    </Card>
+  );
+});

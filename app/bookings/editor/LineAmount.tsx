@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { Column } from '@/components/layout';
+import { Warning } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { lineAmount } from '@/domain/bookings/pricing';
+import { useMoney } from '@/hooks/useStores';
+
+import { useEditorState } from './editorContext';
+
+interface Props {
+  lineId: string;
+  /** For a line whose own fields are not there to say why it has no amount. */
+  explains?: boolean;
+}
+
+/** "2 × ₹400 = ₹800", and the old price if the line has just been re-priced. */
+export function LineAmount({ lineId, explains }: Props): ReactElement | null {
+  const money = useMoney();
+  const line = useEditorState(({ estimate }) => estimate.lines[lineId]);
+  if (!line) return null;
+  if ('problem' in line) return <Warning message={explains && line.problem} />;
+  const { quantity, price, priceWas } = line;
+  return (
+    <Column style={{ flexShrink: 1 }}>
+      <Text as="amount">{`${quantity} × ${money(price)} = ${money(lineAmount(quantity, price))}`}</Text>
+      <Warning message={priceWas !== undefined && `was ${money(priceWas)}, now ${money(price)}`} />
+    </Column>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Disclosure } from '@/components/Disclosure';
+import { TextField } from '@/components/form/TextField';
+import { ToggleField } from '@/components/form/ToggleField';
+import { Rule } from '@/components/layout';
+import { Caption, Text } from '@/components/Text';
+import { customisationSummary } from '@/domain/bookings/form/values';
+
+import { useEditor, useEditorState } from '../editorContext';
+import { SuggestingField } from './SuggestingField';
+
+interface Props {
+  position: number;
+  onGoToServices: () => void;
+}
+
+export function Customisations({ position, onGoToServices }: Props): ReactElement {
+  const { form, showCustomisations } = useEditor();
+  const { control } = form;
+  const isOpen = useEditorState(({ customisationsOpen }) => customisationsOpen);
+  const item = `items.${position}` as const;
+
+  return (
+    <>
+      <Rule />
+      <Disclosure open={isOpen} onToggle={() => showCustomisations(!isOpen)}>
+        <Text as="strong">Customisations</Text>
+        <Caption numberOfLines={isOpen ? undefined : 1}>
+          {isOpen
+            ? 'Instructions for the tailor. They add no charge.'
+            : customisationSummary(form.getValues(item)) || 'None'}
+        </Caption>
+      </Disclosure>
+      {isOpen && (
+        <>
+          <SuggestingField position={position} field="collar" label="Collar" />
+          <SuggestingField position={position} field="cuff" label="Cuff" />
+          <ToggleField control={control} name={`${item}.buttonFitting`} label="Button fitting">
+            <Caption>No charge is added. To charge for it, tick an additional service.</Caption>
+            <Button kind="bare" title="Go to services" onPress={onGoToServices} />
+          </ToggleField>
+          <TextField control={control} name={`${item}.sizeAdjustment`} label="Size adjustment" />
+          <TextField
+            control={control}
+            name={`${item}.sleeveAlteration`}
+            label="Sleeve alteration"
+          />
+          <TextField
+            control={control}
+            name={`${item}.fabricMetres`}
+            label="Metres needed"
+            kind="number"
+            below={() => (
+              <Caption>Of fabric, for all the pieces of this item. Stock is not changed.</Caption>
+            )}
+          />
+          <TextField control={control} name={`${item}.itemNotes`} label="Item notes" kind="notes" />
+        </>
+      )}
+    </>
+  );
+}

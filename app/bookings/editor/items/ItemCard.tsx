@@ -1,0 +1,98 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { View } from 'react-native';
+
+import { Button, ButtonRow } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Disclosure } from '@/components/Disclosure';
+import { StepperField } from '@/components/form/StepperField';
+import { useScrolling } from '@/components/Scroller';
+import { Caption, Text } from '@/components/Text';
+import { findRecord } from '@/domain/lookup';
+import { joinPresent } from '@/domain/text';
+import { useShop } from '@/hooks/useStores';
+
+import { useEditor, useEditorState } from '../editorContext';
+import { LineAmount } from '../LineAmount';
+import { offerTitle } from '../offerTitle';
+import { Customisations } from './Customisations';
+import { GarmentAndPackage } from './GarmentAndPackage';
+import { SuggestingField } from './SuggestingField';
+
+interface Place {
+  id: string;
+  position: number;
+}
+
+function ItemSummary({ id, position }: Place): ReactElement {
+  const shop = useShop();
+  // A folded item has no fields on the screen, so its values cannot change under this summary.
+  const item = useEditor().form.getValues(`items.${position}`);
+  const garment = findRecord(shop, 'garmentTypes', item.garmentTypeId)?.name;
+  const offer = findRecord(shop, 'stitchingPackages', item.packageId);
+  const detail = joinPresent([offer && offerTitle(offer), item.fabric.trim(), item.design.trim()]);
+  return (
+    <>
+      <Text as="strong">{joinPresent([`Item ${position + 1}`, garment])}</Text>
+      {detail !== '' && <Caption numberOfLines={2}>{detail}</Caption>}
+      <LineAmount lineId={id} explains />
+    </>
+  );
+}
+
+interface Props extends Place {
+  onDuplicate?: () => void;
+  onRemove?: () => void;
+  onGoToServices: () => void;
+}
+
+export function ItemCard({
+  id,
+  position,
+  onDuplicate,
+  onRemove,
+  onGoToServices,
+}: Props): ReactElement {
+  const { form, openItem } = useEditor();
+  const isOpen = useEditorState(({ openItemId }) => openItemId === id);
+  const shouldShow = useEditorState(({ itemToShow }) => itemToShow === id);
+  const { reveal } = useScrolling();
+  const card = useRef<View>(null);
+
+  // Opening an item folds the one above it, which would leave the user somewhere else.
+  useEffect(() => {
+    if (shouldShow) reveal(card.current);
+  }, [shouldShow, reveal]);
+
+  return (
+    <Card ref={card}>
+      <Disclosure open={isOpen} onToggle={() => openItem(isOpen ? undefined : id, { show: true })}>
+        {isOpen ? (
+          <Text as="strong">Item {position + 1}</Text>
+        ) : (
+          <ItemSummary id={id} position={position} />
+        )}
+      </Disclosure>
+      {isOpen && (
+        <>
+          <GarmentAndPackage id={id} position={position} />
+          <StepperField
+            control={form.control}
+            name={`items.${position}.quantity`}
+            label="Quantity"
+            noun="quantity"
+            required
+          >
+            <LineAmount lineId={id} />
+          </StepperField>
+          <SuggestingField position={position} field="fabric" label="Fabric" />
+          <SuggestingField position={position} field="design" label="Design" />
+          <Customisations position={position} onGoToServices={onGoToServices} />
+          <ButtonRow>
+            {onDuplicate && <Button kind="secondary" title="Duplicate" onPress={onDuplicate} />}
+            {onRemove && <Button kind="danger" title="Remove" onPress={onRemove} />}
+          </ButtonRow>
+        </>
+      )}
+    </Card>
+  );
+}

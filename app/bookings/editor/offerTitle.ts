@@ -1,0 +1,9 @@
+import { joinPresent } from '@/domain/text';
+
+/** A chip's words: "Shirt basic · ₹400 · inactive". */
+export function offerTitle(
+  { name, active }: { name: string; active: boolean },
+  price?: string,
+): string {
+  return joinPresent([name, price, !active && 'inactive']);
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EdgeCard } from '@/components/Card';
+import { Row } from '@/components/layout';
+import { Tappable } from '@/components/Tappable';
+import { Label, Text } from '@/components/Text';
+import { FILTER_LABELS, filterBookings, type BookingFilter } from '@/domain/bookings/list';
+import { useShop, useToday } from '@/hooks/useStores';
+import { size, space } from '@/theme/measures';
+import type { Tone } from '@/theme/palette';
+
+import { useRoutes } from '../routes';
+
+const TILES: { filter: BookingFilter; tone: Tone }[] = [
+  { filter: 'DueToday', tone: 'amber' },
+  { filter: 'Overdue', tone: 'red' },
+  { filter: 'Booked', tone: 'ink' },
+  { filter: 'InProgress', tone: 'bronze' },
+  { filter: 'Ready', tone: 'green' },
+  { filter: 'Active', tone: 'ink' },
+];
+
+export function CountTiles(): ReactElement {
+  const shop = useShop();
+  const today = useToday();
+  const routes = useRoutes();
+  return (
+    <Row wrap style={styles.grid}>
+      {TILES.map(({ filter, tone }) => {
+        const count = filterBookings(shop, filter, today).length;
+        return (
+          <View key={filter} style={styles.cell}>
+            <EdgeCard>
+              <Tappable
+                label={`${FILTER_LABELS[filter]}: ${count}`}
+                onPress={() => routes.navigate('Bookings', { filter })}
+                style={styles.tile}
+              >
+                <>
+                  <Label>{FILTER_LABELS[filter]}</Label>
+                  <Text as="figure" tone={count === 0 ? 'softInk' : tone}>
+                    {count}
+                  </Text>
+                </>
+              </Tappable>
+            </EdgeCard>
+          </View>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
+  cell: { flexGrow: 1, flexBasis: '40%' },
+  tile: { minHeight: size.header, paddingHorizontal: space.gutter, paddingVertical: space.close },
+});

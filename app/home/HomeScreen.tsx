@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Divided, EdgeCard } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { MenuLink } from '@/components/MenuRow';
+import { Screen } from '@/components/Screen';
+import { Scroller } from '@/components/Scroller';
+import { formatDayWithWeekday } from '@/domain/dates';
+import { useShop, useToday } from '@/hooks/useStores';
+
+import type { RouteProps } from '../routes';
+import { Banner } from './Banner';
+import { CountTiles } from './CountTiles';
+import { DraftCard } from './DraftCard';
+import { LowStockCard } from './LowStockCard';
+
+const MENU = [
+  { route: 'Bookings', icon: 'bookings', title: 'Bookings', caption: 'Active orders and history' },
+  {
+    route: 'Customers',
+    icon: 'customers',
+    title: 'Customers',
+    caption: 'Phones, notes and what is owed',
+  },
+  {
+    route: 'Garments',
+    icon: 'garments',
+    title: 'Garments',
+    caption: 'Types, and every piece booked',
+  },
+  { route: 'Products', icon: 'products', title: 'Products', caption: 'Fabric and accessory stock' },
+  { route: 'PriceLists', icon: 'prices', title: 'Price lists', caption: 'Packages and services' },
+  { route: 'Settings', icon: 'settings', title: 'Settings', caption: 'Shop details and backup' },
+] as const;
+
+export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
+  const { settings, bookings } = useShop();
+  const today = useToday();
+  const isEmpty = bookings.length === 0;
+  const newBooking = (
+    <Button icon="add" title="New booking" onPress={() => navigation.navigate('NewBooking')} />
+  );
+
+  return (
+    <Screen
+      title="Garment Shop Records"
+      subtitle={formatDayWithWeekday(today)}
+      footer={!isEmpty && newBooking}
+    >
+      <Scroller>
+        {settings.shopName !== '' && <Banner shopName={settings.shopName} />}
+        <DraftCard />
+        {isEmpty && (
+          <EmptyState
+            icon="bookings"
+            title="No bookings yet"
+            line="Enter your prices first, or add them as you book."
+          >
+            <Button
+              kind="outlined"
+              title="Set up price lists"
+              onPress={() => navigation.navigate('PriceLists')}
+            />
+            {newBooking}
+          </EmptyState>
+        )}
+        <CountTiles />
+        <LowStockCard />
+        <EdgeCard>
+          <Divided>
+            {MENU.map(({ route, ...row }) => (
+              <MenuLink key={route} {...row} onPress={() => navigation.navigate(route)} />
+            ))}
+          </Divided>
+        </EdgeCard>
+      </Scroller>
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { Button, ButtonRow } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
+import { Column, Row, Rule } from '@/components/layout';
+import { LowStockPill } from '@/components/Pill';
+import { RecordList } from '@/components/RecordList';
+import { Caption, Heading, Text } from '@/components/Text';
+import { countOf } from '@/domain/format';
+import { findRecord } from '@/domain/lookup';
+import type { Product, StockEntry } from '@/domain/schema/records';
+import { historyOf } from '@/domain/stock/entries';
+import { deleteProduct, formatStock, isLowStock, productKind } from '@/domain/stock/products';
+import { useShop } from '@/hooks/useStores';
+
+import type { RouteProps } from '../routes';
+import { StockEntryDialog } from './StockEntryDialog';
+import { StockEntryRow } from './StockEntryRow';
+import { ConfirmChange } from '../shared/ConfirmChange';
+import { DeletedScreen, PushedScreen } from '../shared/PushedScreen';
+import { useEditing } from '../shared/useEditing';
+
+function ProductCard({ product }: { product: Product }): ReactElement {
+  const { name, onHand, reorderLevel, unit, notes } = product;
+  return (
+    <Card>
+      <Heading as="pageTitle">{name}</Heading>
+      <Row spread wrap>
+        <Caption>{productKind(product)}</Caption>
+        {isLowStock(product) && <LowStockPill />}
+      </Row>
+      {notes !== undefined && <Text>{notes}</Text>}
+      <Rule />
+      <Figure large label="On hand" value={formatStock(onHand, unit)} />
+      <Figure label="Reorder level" value={formatStock(reorderLevel, unit)} />
+    </Card>
+  );
+}
+
+export function ProductScreen({ route, navigation }: RouteProps<'Product'>): ReactElement {
+  const { id } = route.params;
+  const shop = useShop();
+  const product = findRecord(shop, 'products', id);
+  const editing = useEditing<StockEntry>();
+  const [deleting, setDeleting] = useState(false);
+  const newestFirst = useMemo(
+    () =>
+      historyOf(shop.stockEntries, id)
+        .map((step) => ({ ...step, id: step.entry.id }))
+        .reverse(),
+    [shop.stockEntries, id],
+  );
+  if (!product) return <DeletedScreen noun="product" />;
+
+  return (
+    <PushedScreen
+      title="Product"
+      subtitle={product.name}
+      footer={<Button icon="add" title="Add stock entry" onPress={editing.add} />}
+    >
+      <RecordList
+        entries={newestFirst}
+        renderRow={(step) => (
+          <StockEntryRow step={step} unit={product.unit} onPress={() => editing.edit(step.entry)} />
+        )}
+        header={
+          <Column gap="between">
+            <ProductCard product={product} />
+            <ButtonRow>
+              <Button
+                kind="secondary"
+                icon="edit"
+                title="Edit"
+                onPress={() => navigation.navigate('ProductEditor', { id })}
+              />
+              <Button kind="danger" title="Delete" onPress={() => setDeleting(true)} />
+            </ButtonRow>
+            <Heading>Stock entries</Heading>
+          </Column>
+        }
+        empty={<Caption>None yet. Add what you have as the first entry.</Caption>}
+      />
+      {editing.open && (
+        <StockEntryDialog product={product} saved={editing.open.saved} onClose={editing.close} />
+      )}
+      {deleting && (
+        <ConfirmChange
+          title="Delete this product?"
+          message={`This removes ${product.name} and its ${countOf(newestFirst.length, 'stock entry', 'stock entries')}. It cannot be undone.`}
+          yes="Delete"
+          no="Keep it"
+          change={deleteProduct(id)}
+          confirmation="Product deleted"
+          onDone={() => navigation.goBack()}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </PushedScreen>
+  );
+}

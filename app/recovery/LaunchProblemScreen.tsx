@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { Scroller } from '@/components/Scroller';
+import type { Phase } from '@/stores/launchStore';
+
+import { RecoveryChoices, TryAgain } from './RecoveryChoices';
+
+type Problem = Exclude<Phase, { name: 'opening' | 'ready' }>;
+
+const EXPLANATIONS = {
+  openElsewhere: {
+    title: 'Open in another tab',
+    line: 'Only one tab can use the records. Close the other one, and this tab takes over.',
+  },
+  storageUnavailable: {
+    title: 'Storage is not available',
+    line: 'Free some space on this device. In a browser, open the app at localhost or over https.',
+  },
+  unreadable: {
+    title: 'Your records could not be read',
+    line: 'Part of the stored data is damaged or out of reach. Nothing has been changed.',
+  },
+  wiped: {
+    title: 'Your records are missing',
+    line: 'This app has been used here before, but its storage is now empty. Nothing has been changed.',
+  },
+  newer: {
+    title: 'These records need a newer app',
+    line: 'A newer version of the app saved them. Install it to open them. Nothing has been changed.',
+  },
+};
+
+/** Shown in place of the app when the shop cannot be opened. It writes nothing by itself. */
+export function LaunchProblemScreen({ phase }: { phase: Problem }): ReactElement {
+  return (
+    <Screen title="Garment Shop Records">
+      <Scroller>
+        <EmptyState
+          icon="problem"
+          {...EXPLANATIONS[phase.name === 'recovery' ? phase.problem : phase.name]}
+        />
+        {phase.name === 'storageUnavailable' && <TryAgain />}
+        {phase.name === 'recovery' && <RecoveryChoices safetyCopy={phase.safetyCopy} />}
+      </Scroller>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/Card';
+import { Scroller } from '@/components/Scroller';
+import { Text } from '@/components/Text';
+import { settingsValues } from '@/domain/settings';
+import { useShop } from '@/hooks/useStores';
+
+import { EraseData } from './EraseData';
+import { ExportData } from './ExportData';
+import { ImportData } from './ImportData';
+import { ShopDetailsCard } from './ShopDetailsCard';
+import { PushedScreen } from '../shared/PushedScreen';
+
+export function SettingsScreen(): ReactElement {
+  const shop = useShop();
+  return (
+    <PushedScreen title="Settings" subtitle="Shop details and backup">
+      <Scroller>
+        {/* Starts afresh when a save, an import or an erase changes what is stored. */}
+        <ShopDetailsCard
+          key={JSON.stringify(settingsValues(shop.settings))}
+          settings={shop.settings}
+        />
+        <Card title="Backup">
+          <Text tone="softInk">
+            Your records live only on this phone. An exported file is the only way to move them to
+            another, or to get them back if this one is lost. Export often, and keep the file
+            somewhere else.
+          </Text>
+          <ExportData />
+          <ImportData current={shop} />
+        </Card>
+        <Card title="Start again">
+          <EraseData title="Erase all data" />
+        </Card>
+      </Scroller>
+    </PushedScreen>
+  );
+}

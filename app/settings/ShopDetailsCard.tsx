@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { DiscardDialog } from '@/components/ConfirmDialog';
+import { TextField } from '@/components/form/TextField';
+import { ErrorText } from '@/components/Notice';
+import { Caption } from '@/components/Text';
+import type { Settings } from '@/domain/schema/records';
+import { saveSettings, settingsFormSchema, settingsValues } from '@/domain/settings';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSaveForm } from '@/hooks/useSaveForm';
+import { useZodForm } from '@/hooks/useZodForm';
+
+export function ShopDetailsCard({ settings }: { settings: Settings }): ReactElement {
+  const form = useZodForm(settingsFormSchema, () => settingsValues(settings));
+  const { control } = form;
+  const guard = useLeaveGuard(form.formState.isDirty);
+  const { save, saving, failure } = useSaveForm(form, {
+    schema: settingsFormSchema,
+    change: saveSettings,
+    confirmation: 'Settings saved',
+    onSaved: (saved) => form.reset(settingsValues({ ...settings, ...saved })),
+  });
+
+  return (
+    <Card title="Your shop">
+      <TextField control={control} name="shopName" label="Shop name" kind="name" />
+      <TextField
+        control={control}
+        name="currencySymbol"
+        label="Currency symbol"
+        required
+        below={() => <Caption>Changing it converts no amounts.</Caption>}
+      />
+      <TextField
+        control={control}
+        name="defaultReorderLevel"
+        label="Default reorder level"
+        kind="number"
+        required
+        below={() => <Caption>Used for new products only.</Caption>}
+      />
+      <ErrorText message={failure} />
+      <Button title="Save settings" disabled={saving} onPress={save} />
+      {guard.asking && <DiscardDialog onDiscard={guard.discard} onStay={guard.stay} />}
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import type { Control, FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { Button, ButtonRow } from '@/components/Button';
+import { DiscardDialog } from '@/components/ConfirmDialog';
+import { Dialog } from '@/components/Dialog';
+import { ErrorText } from '@/components/Notice';
+import type { Change } from '@/domain/shop';
+import { capitalised } from '@/domain/text';
+import { useSaveForm } from '@/hooks/useSaveForm';
+import { useZodForm } from '@/hooks/useZodForm';
+
+import { ConfirmChange, type GuardedChange } from './ConfirmChange';
+
+interface Props<Values extends FieldValues, Output> {
+  title: string;
+  /** "payment" gives "Save payment" and "Payment saved". */
+  noun: string;
+  schema: z.ZodType<Output, Values>;
+  firstValues: () => Values;
+  change: (output: Output) => Change;
+  /** Offered for a saved record that may be deleted. */
+  deletion?: Pick<GuardedChange, 'change' | 'message'>;
+  onSaved?: (output: Output) => void;
+  onClose: () => void;
+  children: (control: Control<Values, unknown, Output>, save: () => void) => ReactNode;
+}
+
+/** Adds, edits or deletes one small record without leaving the screen. */
+export function FormDialog<Values extends FieldValues, Output>(
+  props: Props<Values, Output>,
+): ReactElement {
+  const { title, noun, schema, firstValues, change, deletion, onSaved, onClose, children } = props;
+  const [asking, setAsking] = useState<'discard' | 'delete'>();
+  const form = useZodForm(schema, firstValues);
+  const { isDirty } = form.formState;
+  const { save, saving, failure } = useSaveForm(form, {
+    schema,
+    change,
+    confirmation: `${capitalised(noun)} saved`,
+    onSaved: (output) => {
+      onSaved?.(output);
+      onClose();
+    },
+  });
+  const resume = (): void => setAsking(undefined);
+  const close = (): void => (isDirty ? setAsking('discard') : onClose());
+
+  if (asking === 'discard') return <DiscardDialog onDiscard={onClose} onStay={resume} />;
+  if (asking === 'delete' && deletion) {
+    return (
+      <ConfirmChange
+        {...deletion}
+        title={`Delete this ${noun}?`}
+        yes="Delete"
+        no="Keep it"
+        confirmation={`${capitalised(noun)} deleted`}
+        onDone={onClose}
+        onClose={resume}
+      />
+    );
+  }
+  return (
+    <Dialog
+      title={title}
+      onDismiss={close}
+      actions={
+        <>
+          <ErrorText message={failure} />
+          <ButtonRow>
+            <Button kind="secondary" title="Cancel" onPress={close} />
+            <Button title={`Save ${noun}`} disabled={saving} onPress={save} />
+          </ButtonRow>
+        </>
+      }
+    >
+      {children(form.control, save)}
+      {deletion && (
+        <Button kind="danger" title={`Delete ${noun}`} onPress={() => setAsking('delete')} />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,78 @@
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { create } from 'zustand';
+
+import { corner, size, space } from '@/theme/measures';
+
+import { KeyboardSpace } from './KeyboardSpace';
+import { Scroller } from './Scroller';
+import { Heading } from './Text';
+
+const useOpenDialogs = create(() => ({ count: 0 }));
+
+/** Wraps the screens, and takes them from screen readers and the Tab key while a dialog is open. */
+export function BehindDialogs({ children }: { children: ReactNode }): ReactElement {
+  const covered = useOpenDialogs(({ count }) => count > 0);
+  return (
+    <View collapsable={false} aria-hidden={covered} {...{ inert: covered }} style={styles.behind}>
+      {children}
+    </View>
+  );
+}
+
+interface Props {
+  title: string;
+  /** Left out for a dialog that cannot be dismissed. */
+  onDismiss?: () => void;
+  /** Pinned under the scrolling content. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. */
+export function Dialog({ title, onDismiss, actions, children }: Props): ReactElement {
+  // A layout effect, because it is also undone when the dialog's screen is frozen under another.
+  useLayoutEffect(() => {
+    // Otherwise the keys would go on typing into a field behind the dialog.
+    Keyboard.dismiss();
+    useOpenDialogs.setState(({ count }) => ({ count: count + 1 }));
+    return () => useOpenDialogs.setState(({ count }) => ({ count: count - 1 }));
+  }, []);
+
+  return (
+    <Portal>
+      <KeyboardSpace>
+        <PaperDialog
+          visible
+          dismissable={Boolean(onDismiss)}
+          onDismiss={onDismiss}
+          style={styles.dialog}
+        >
+          <View role="dialog" aria-modal aria-label={title} style={styles.body}>
+            <Scroller>
+              <Heading as="headerTitle">{title}</Heading>
+              {children}
+            </Scroller>
+            {actions && <View style={styles.actions}>{actions}</View>}
+          </View>
+        </PaperDialog>
+      </KeyboardSpace>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  behind: { flex: 1 },
+  dialog: {
+    width: '92%',
+    maxWidth: size.dialog,
+    maxHeight: '94%',
+    alignSelf: 'center',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: corner.dialog,
+  },
+  body: { flexShrink: 1, marginTop: space.tight },
+  actions: { gap: space.close, padding: space.gutter, paddingTop: space.close },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { STATUS_LABELS, type TimelineStep } from '@/domain/bookings/status';
+import { formatInstant } from '@/domain/dates';
+import { corner, space } from '@/theme/measures';
+import { palette } from '@/theme/palette';
+
+import { Column, Row } from './layout';
+import { Caption, Text } from './Text';
+
+const STAGE_TONES = { done: 'ink', current: 'bronze', future: 'softInk' } as const;
+
+export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactElement {
+  return (
+    <View role="list" aria-label="Status history">
+      {steps.map(({ status, stage, at, byUndo }, position) => {
+        const isLast = position === steps.length - 1;
+        return (
+          <Row key={position} role="listitem" gap="between" style={styles.step}>
+            <View style={styles.rail}>
+              <View style={[styles.dot, styles[stage]]} />
+              {!isLast && <View style={[styles.thread, stage === 'done' && styles.sewn]} />}
+            </View>
+            <Column fill style={!isLast && styles.words}>
+              <Text as={stage === 'future' ? 'body' : 'strong'} tone={STAGE_TONES[stage]}>
+                {byUndo ? `Back to ${STATUS_LABELS[status]}` : STATUS_LABELS[status]}
+              </Text>
+              {at !== undefined && <Caption>{formatInstant(at)}</Caption>}
+            </Column>
+          </Row>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { alignItems: 'stretch' },
+  rail: { alignItems: 'center', paddingTop: space.tight },
+  dot: { width: 14, height: 14, borderRadius: corner.round, borderColor: palette.bronze },
+  done: { backgroundColor: palette.bronze },
+  current: { borderWidth: 3 },
+  future: { borderWidth: 1, borderColor: palette.ornament },
+  thread: { flex: 1, width: 2, marginBottom: -space.tight, backgroundColor: palette.hairline },
+  sewn: { backgroundColor: palette.bronze },
+  words: { paddingBottom: space.between },
+});

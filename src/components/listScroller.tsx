@@ -1,0 +1,2 @@
+/** On a phone FlashList keeps its own scroll view. */
+export const ListScroller = undefined;

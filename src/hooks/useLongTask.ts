@@ -1,0 +1,54 @@
+import { useState } from 'react';
+
+import type { OnProgress } from '@/domain/progress';
+
+import { messageOf } from './notify';
+
+export interface Progress {
+  title: string;
+  percent: number;
+}
+
+export interface TaskWords {
+  title: string;
+  /** For a failure that does not explain itself. */
+  failure: string;
+}
+
+export interface LongTask {
+  busy: boolean;
+  progress: Progress | undefined;
+  failure: string | undefined;
+  run: (words: TaskWords, task: (onProgress: OnProgress) => Promise<void>) => void;
+}
+
+/** Runs work on the whole shop, and pauses it at each percent so that the screen can draw. */
+export function useLongTask(): LongTask {
+  const [busy, setBusy] = useState(false);
+  const [progress, setProgress] = useState<Progress>();
+  const [failure, setFailure] = useState<string>();
+
+  function run(
+    { title, failure: words }: TaskWords,
+    task: (onProgress: OnProgress) => Promise<void>,
+  ): void {
+    let shown = -1;
+    const onProgress: OnProgress = async (done) => {
+      const percent = Math.floor(done * 100);
+      if (percent === shown) return;
+      shown = percent;
+      setProgress({ title, percent });
+      await new Promise((resolve) => setTimeout(resolve));
+    };
+    setBusy(true);
+    setFailure(undefined);
+    void task(onProgress)
+      .catch((error: unknown) => setFailure(messageOf(error, words)))
+      .finally(() => {
+        setBusy(false);
+        setProgress(undefined);
+      });
+  }
+
+  return { busy, progress, failure, run };
+}

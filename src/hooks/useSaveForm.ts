@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { Refusal } from '@/domain/refusal';
+import type { Change } from '@/domain/shop';
+
+import { confirmDone, messageOf } from './notify';
+import { useStores } from './useStores';
+
+type Form<Values extends FieldValues, Output> = Pick<
+  UseFormReturn<Values, unknown, Output>,
+  'getValues' | 'handleSubmit' | 'setError' | 'setFocus'
+>;
+
+export interface SaveOptions<Output> {
+  /** The form's own schema. It raises its issues in the order of the screen; the form loses that. */
+  schema: z.ZodType<Output>;
+  change: (output: Output) => Change;
+  confirmation: string;
+  onSaved: (output: Output) => void;
+  /** Asked last, once the form is valid. False leaves it open and unsaved. */
+  mayProceed?: (output: Output) => boolean;
+  /** Unfolds whatever hides the field that is about to get the focus. */
+  reveal?: (field: string) => void;
+}
+
+export interface Saving {
+  save: () => void;
+  /** Saves without asking `mayProceed`. */
+  saveAnyway: () => void;
+  saving: boolean;
+  /** Why the last save failed, when no one field is the reason. */
+  failure: string | undefined;
+}
+
+/** Validates and saves a form. Whatever goes wrong, the form stays as it was typed. */
+export function useSaveForm<Values extends FieldValues, Output>(
+  form: Form<Values, Output>,
+  { schema, change, confirmation, onSaved, mayProceed, reveal }: SaveOptions<Output>,
+): Saving {
+  const { shop } = useStores();
+  const [saving, setSaving] = useState(false);
+  const [failure, setFailure] = useState<string>();
+
+  function goTo(field: string): void {
+    reveal?.(field);
+    // A field that was folded away exists only after the next draw.
+    setTimeout(() => form.setFocus(field as Path<Values>));
+  }
+
+  async function write(output: Output): Promise<void> {
+    setSaving(true);
+    try {
+      await shop.apply(change(output));
+      onSaved(output);
+      confirmDone(confirmation);
+    } catch (error) {
+      if (error instanceof Refusal && error.field) {
+        form.setError(error.field as Path<Values>, { type: 'refused', message: error.message });
+        goTo(error.field);
+      } else {
+        setFailure(messageOf(error));
+      }
+    } finally {
+      setSaving(false);
+    }
+  }
+
+  function submit(proceed: (output: Output) => boolean): void {
+    setFailure(undefined);
+    void form.handleSubmit(
+      (output) => proceed(output) && write(output),
+      () => goTo(schema.safeParse(form.getValues()).error?.issues[0]?.path.join('.') ?? ''),
+    )();
+  }
+
+  return {
+    save: () => submit(mayProceed ?? (() => true)),
+    saveAnyway: () => submit(() => true),
+    saving,
+    failure,
+  };
+}
