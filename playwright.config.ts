@@ -44,7 +44,11 @@ export default defineConfig({
       testMatch: 'run.ts',
       timeout: 0,
       // Without its JIT, Chromium runs JavaScript at about the pace of a phone's Hermes.
-      use: { actionTimeout: 300_000, launchOptions: launchOptions('--js-flags=--jitless') },
+      use: {
+        hasTouch: true,
+        actionTimeout: 60_000,
+        launchOptions: launchOptions('--js-flags=--jitless'),
+      },
     },
   ],
 });
