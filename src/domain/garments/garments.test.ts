@@ -1,9 +1,13 @@
-import { SmallShop } from 'testing/smallShop';
+import { generateShop } from 'testing/generateShop';
+import { seededRandom } from 'testing/random';
+import { SmallShop, TODAY } from 'testing/smallShop';
 
+import { isActive } from '../bookings/status';
 import { deleteRecord } from '../deletion';
 import { searchRegister, type RegisterView } from './register';
 import { suggestionsFor } from './suggestions';
 import { piecesInWork, saveGarmentType } from './types';
+import { STATUSES, type Booking } from '../schema/records';
 
 let small: SmallShop;
 let ravi: string;
@@ -83,6 +87,44 @@ test('the register filters, searches and follows edits', () => {
 
   small.save({ ...small.reopen(id), items: [trousers] });
   expect(find({})).toEqual(['Blue linen', 'Twill']);
+});
+
+test('after any edits, the register finds what reading every item would find', () => {
+  const random = seededRandom(8);
+  let shop = generateShop(150, 8, TODAY);
+  for (let turn = 0; turn < 120; turn += 1) {
+    const target = random.pick(shop.bookings);
+    const design = random.pick([undefined, 'Zari border', 'ZARI']);
+    const replacement = random.pick<Booking[]>([
+      [],
+      [{ ...target, status: random.pick(STATUSES), dueDate: TODAY }],
+      [{ ...target, customerId: random.pick(shop.customers).id }],
+      [{ ...target, items: target.items.slice(-2).map((item) => ({ ...item, design })) }],
+    ]);
+    shop = {
+      ...shop,
+      bookings: shop.bookings.flatMap((one) => (one === target ? replacement : one)),
+    };
+
+    const view = {
+      activeOnly: random.chance(0.5),
+      query: random.pick(['', 'zari', 'khadi a', 'rao']),
+    };
+    const expected = [...shop.bookings]
+      .reverse()
+      .filter(({ status }) => !view.activeOnly || isActive(status))
+      .flatMap(({ items, customerId }) => {
+        const { name } = shop.customers.find(({ id }) => id === customerId)!;
+        return items.filter((item) =>
+          view.query
+            .split(' ')
+            .every((word) =>
+              `${item.fabric} ${item.design ?? ''} ${name}`.toLowerCase().includes(word),
+            ),
+        );
+      });
+    expect(searchRegister(shop, view).map(({ item }) => item)).toEqual(expected);
+  }
 });
 
 test('no two garment types share a name', () => {

@@ -1,6 +1,6 @@
-import { isActive } from '../bookings/status';
+import { activeBookings } from '../bookings/list';
 import { matchingCustomerIds, searchTerms } from '../customers/search';
-import { liveIndex } from '../lists/liveIndex';
+import { liveIndex, type LiveIndex } from '../lists/liveIndex';
 import { positionIn } from '../lists/sorted';
 import type { Booking, BookingItem } from '../schema/records';
 import type { Shop } from '../shop';
@@ -10,29 +10,74 @@ export interface RegisterEntry {
   id: string;
   booking: Booking;
   item: BookingItem;
-  /** The fabric and design, folded for search. */
-  cloth: string;
+  fabricSlot: number;
+  designSlot: number;
+  customerSlot: number;
 }
 
-function positionOf(register: readonly RegisterEntry[], { number }: Booking): number {
-  return positionIn(register, (entry) => entry.booking.number < number);
+/**
+ * Each different text and each customer has a numbered slot. A search tests the slots and then only
+ * looks entries up by number, which is several times quicker than reading each entry's texts.
+ */
+interface Register {
+  /** In the reverse of the order shown, so that new ones are appended. */
+  entries: RegisterEntry[];
+  textSlots: Map<string, number>;
+  foldedTexts: string[];
+  customerSlots: Map<string, number>;
 }
 
-/** Every garment ever booked, in the reverse of the order shown, so that new ones are appended. */
-export const REGISTER = liveIndex<Booking, RegisterEntry[]>({
-  create: () => [],
-  add: (register, booking) => {
-    const entries = booking.items.map((item) => ({
-      id: item.id,
-      booking,
-      item,
-      cloth: fold(`${item.fabric ?? ''} ${item.design ?? ''}`),
-    }));
-    register.splice(positionOf(register, booking), 0, ...entries.reverse());
-  },
-  remove: (register, booking) =>
-    register.splice(positionOf(register, booking), booking.items.length),
-});
+function slotIn(slots: Map<string, number>, key: string): number {
+  return slots.get(key) ?? slots.set(key, slots.size).size - 1;
+}
+
+function textSlot({ textSlots, foldedTexts }: Register, text = ''): number {
+  const slot = slotIn(textSlots, text);
+  foldedTexts[slot] ??= fold(text);
+  return slot;
+}
+
+function positionOf({ entries }: Register, { number }: Booking): number {
+  return positionIn(entries, (entry) => entry.booking.number < number);
+}
+
+function registerIndex(): LiveIndex<Booking, Register> {
+  return liveIndex<Booking, Register>({
+    create: () => ({
+      entries: [],
+      textSlots: new Map(),
+      foldedTexts: [],
+      customerSlots: new Map(),
+    }),
+    add: (register, booking) => {
+      const customerSlot = slotIn(register.customerSlots, booking.customerId);
+      const entries = booking.items.map((item) => ({
+        id: item.id,
+        booking,
+        item,
+        fabricSlot: textSlot(register, item.fabric),
+        designSlot: textSlot(register, item.design),
+        customerSlot,
+      }));
+      register.entries.splice(positionOf(register, booking), 0, ...entries.reverse());
+    },
+    remove: (register, booking) =>
+      register.entries.splice(positionOf(register, booking), booking.items.length),
+  });
+}
+
+/** Every garment ever booked. */
+export const WHOLE_REGISTER = registerIndex();
+/** The screen opens on this one, and so never waits for the whole history. */
+const ACTIVE_REGISTER = registerIndex();
+
+function holding(shop: Shop, register: Register, term: string): (entry: RegisterEntry) => boolean {
+  const texts = register.foldedTexts.map((text) => text.includes(term));
+  const customerIds = matchingCustomerIds(shop, term);
+  const customers = Array.from(register.customerSlots.keys(), (id) => customerIds.has(id));
+  return ({ fabricSlot, designSlot, customerSlot }) =>
+    (texts[fabricSlot] || texts[designSlot] || customers[customerSlot]) === true;
+}
 
 export interface RegisterView {
   activeOnly: boolean;
@@ -45,15 +90,11 @@ export function searchRegister(
   shop: Shop,
   { activeOnly, garmentTypeId, query }: RegisterView,
 ): RegisterEntry[] {
-  let entries = REGISTER.of(shop.bookings);
-  if (activeOnly) entries = entries.filter(({ booking }) => isActive(booking.status));
+  const register = activeOnly
+    ? ACTIVE_REGISTER.of(activeBookings(shop.bookings))
+    : WHOLE_REGISTER.of(shop.bookings);
+  let { entries } = register;
+  for (const term of searchTerms(query)) entries = entries.filter(holding(shop, register, term));
   if (garmentTypeId) entries = entries.filter(({ item }) => item.garmentTypeId === garmentTypeId);
-
-  for (const term of searchTerms(query)) {
-    const customerIds = matchingCustomerIds(shop, term);
-    entries = entries.filter(
-      ({ cloth, booking }) => cloth.includes(term) || customerIds.has(booking.customerId),
-    );
-  }
   return entries.slice().reverse();
 }

@@ -5,6 +5,8 @@ export function positionIn<Entry>(
 ): number {
   let low = 0;
   let high = list.length;
+  // Records mostly arrive in order, so the end is tried first.
+  if (high > 0 && isBefore(list[high - 1] as Entry)) return high;
   while (low < high) {
     const middle = (low + high) >>> 1;
     if (isBefore(list[middle] as Entry)) low = middle + 1;

@@ -3,14 +3,15 @@ import { useWatch } from 'react-hook-form';
 
 import { Chip, ChipStrip } from '@/components/Chip';
 import { TextField } from '@/components/form/TextField';
-import { suggestionsFor, type SuggestedField } from '@/domain/garments/suggestions';
+import type { ChoiceField } from '@/domain/garments/choices';
+import { suggestionsFor } from '@/domain/garments/suggestions';
 import { useShop } from '@/hooks/useStores';
 
 import { useEditor } from '../editorContext';
 
 interface Props {
   position: number;
-  field: SuggestedField;
+  field: ChoiceField;
   label: string;
 }
 
