@@ -28,8 +28,8 @@ export function CollectDialog({
   const { id, number, items, customerId } = booking;
   const due = balanceOf(booking);
 
-  async function collect(change: Change): Promise<void> {
-    if (await apply(change, `Booking ${number} collected`)) onClose();
+  function collect(change: Change): void {
+    apply(change, `Booking ${number} collected`, onClose);
   }
 
   return (

@@ -61,8 +61,8 @@ export function ProductScreen({ route, navigation }: RouteProps<'Product'>): Rea
     >
       <RecordList
         entries={newestFirst}
-        renderRow={(step) => (
-          <StockEntryRow step={step} unit={product.unit} onPress={() => editing.edit(step.entry)} />
+        renderRow={({ entry, level }) => (
+          <StockEntryRow entry={entry} level={level} unit={product.unit} onEdit={editing.edit} />
         )}
         header={
           <Column gap="between">

@@ -24,12 +24,6 @@ export function ConfirmChange({
 }: Props): ReactElement {
   const apply = useApply();
   return (
-    <ConfirmDialog
-      {...question}
-      onNo={onClose}
-      onYes={async () => {
-        if (await apply(change, confirmation)) onDone();
-      }}
-    />
+    <ConfirmDialog {...question} onNo={onClose} onYes={() => apply(change, confirmation, onDone)} />
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 interface Editing<Entry> {
   /** Present while the dialog is open. Its `saved` is absent for a new record. */
@@ -14,7 +14,8 @@ export function useEditing<Entry>(): Editing<Entry> {
   return {
     open,
     add: () => setOpen({}),
-    edit: (saved) => setOpen({ saved }),
+    // The same function at every draw, so that memoised rows stay as they are.
+    edit: useCallback((saved) => setOpen({ saved }), []),
     close: () => setOpen(undefined),
   };
 }

@@ -52,9 +52,10 @@ export function useSaveForm<Values extends FieldValues, Output>(
   async function write(output: Output): Promise<void> {
     setSaving(true);
     try {
-      await shop.apply(change(output));
-      onSaved(output);
-      confirmDone(confirmation);
+      await shop.apply(change(output), () => {
+        onSaved(output);
+        confirmDone(confirmation);
+      });
     } catch (error) {
       if (error instanceof Refusal && error.field) {
         form.setError(error.field as Path<Values>, { type: 'refused', message: error.message });

@@ -38,11 +38,25 @@ test('changes made at once each see the one before', async () => {
     advanceBooking(first.id, 'Booked'),
     advanceBooking(first.id, 'Booked'),
   ];
-  await Promise.all(changes.map(shop.apply));
+  await Promise.all(changes.map((change) => shop.apply(change)));
   expect(shop.getState().shop.bookings).toMatchObject([
     { number: 1, status: 'InProgress', payments: { length: 1 } },
     { number: 2 },
   ]);
+});
+
+test('onSaved follows the new records with no gap, and is not called for a failed save', async () => {
+  const { small, device, shop } = await openShop();
+  const events: string[] = [];
+  shop.subscribe(() => {
+    events.push('shown');
+    queueMicrotask(() => events.push('drawn'));
+  });
+  const save = () => shop.apply(saveBooking(small.form()), () => events.push('saved'));
+  device.store.failWrite();
+  await expect(save()).rejects.toThrow('Could not save');
+  await save();
+  expect(events).toEqual(['shown', 'saved', 'drawn']);
 });
 
 describe('the draft', () => {

@@ -16,8 +16,11 @@ export interface ShopState {
 
 export interface ShopStore extends StoreApi<ShopState> {
   load: () => Promise<void>;
-  /** The one path of every change: check it, save it, and only then show it. */
-  apply: (change: Change) => Promise<void>;
+  /**
+   * The one path of every change: check it, save it, and only then show it. `onSaved` runs in the
+   * same moment as the showing, so a form that it closes is not first redrawn with the new records.
+   */
+  apply: (change: Change, onSaved?: () => void) => Promise<void>;
   replace: (shop: Shop, onProgress?: OnProgress) => Promise<void>;
   refreshToday: () => void;
 }
@@ -38,7 +41,7 @@ export function createShopStore(
   return {
     ...store,
     load: () => enqueue(async () => show(await repository.load())),
-    apply: (change) =>
+    apply: (change, onSaved) =>
       enqueue(async () => {
         const moment = now();
         const before = store.getState().shop;
@@ -47,9 +50,11 @@ export function createShopStore(
           today: dayOf(moment),
           newId,
         });
-        if (after === before) return;
-        await repository.save(after);
-        show(after);
+        if (after !== before) {
+          await repository.save(after);
+          show(after);
+        }
+        onSaved?.();
       }),
     replace: (shop, onProgress) =>
       enqueue(async () => {

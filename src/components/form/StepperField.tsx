@@ -1,4 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +18,32 @@ import { TextBox } from '../TextBox';
 import { FieldFrame } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
 
+interface StepProps {
+  step: 1 | -1;
+  noun: string;
+  disabled: boolean;
+  onStep: (step: 1 | -1) => void;
+}
+
+/** Memoised, since redrawing both buttons at each key would cost as much as the new estimate. */
+const StepButton = memo(function StepButton({
+  step,
+  noun,
+  disabled,
+  onStep,
+}: StepProps): ReactElement {
+  return (
+    <IconButton
+      inset
+      repeatable
+      icon={step === 1 ? 'add' : 'subtract'}
+      label={`${step === 1 ? 'Increase' : 'Decrease'} ${noun}`}
+      disabled={disabled}
+      onPress={() => onStep(step)}
+    />
+  );
+});
+
 interface Props<Values extends FieldValues> extends FieldProps<Values> {
   /** Names the two buttons: "Increase quantity". */
   noun: string;
@@ -22,18 +55,18 @@ export function StepperField<Values extends FieldValues>(props: Props<Values>): 
   const { label, required, noun, children } = props;
   const { value, error, onChange, frameRef, inputRef, typing } = useField(props);
 
+  const latest = useRef(value);
+  useLayoutEffect(() => {
+    latest.current = value;
+  });
+  const onStep = useCallback(
+    (step: 1 | -1) => onChange(steppedQuantity(latest.current, step)),
+    [onChange],
+  );
+
   function button(step: 1 | -1): ReactElement {
-    const next = steppedQuantity(value, step);
-    return (
-      <IconButton
-        inset
-        repeatable
-        icon={step === 1 ? 'add' : 'subtract'}
-        label={`${step === 1 ? 'Increase' : 'Decrease'} ${noun}`}
-        disabled={next === value}
-        onPress={() => onChange(next)}
-      />
-    );
+    const atLimit = steppedQuantity(value, step) === value;
+    return <StepButton step={step} noun={noun} disabled={atLimit} onStep={onStep} />;
   }
 
   return (
