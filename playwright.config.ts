@@ -42,7 +42,7 @@ export default defineConfig({
       name: 'bench',
       testDir: 'bench',
       testMatch: 'run.ts',
-      timeout: 0,
+      timeout: 3_600_000,
       // Without its JIT, Chromium runs JavaScript at about the pace of a phone's Hermes.
       use: {
         hasTouch: true,
