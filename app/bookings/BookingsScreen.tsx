@@ -3,7 +3,6 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { FilterChips } from '@/components/FilterChips';
-import { RecordList } from '@/components/RecordList';
 import { SearchBox } from '@/components/SearchBox';
 import {
   BOOKING_FILTERS,
@@ -13,12 +12,10 @@ import {
   searchBookings,
 } from '@/domain/bookings/list';
 import { countOf } from '@/domain/format';
-import type { Booking } from '@/domain/schema/records';
 import { useShop, useToday } from '@/hooks/useStores';
 
 import type { RouteProps } from '../routes';
-import { BookingRow } from './BookingRow';
-import { CollectDialog } from './CollectDialog';
+import { BookingList } from './BookingList';
 import { PushedScreen } from '../shared/PushedScreen';
 
 const FILTERS = BOOKING_FILTERS.map((value) => ({ value, title: FILTER_LABELS[value] }));
@@ -28,7 +25,6 @@ export function BookingsScreen({ route, navigation }: RouteProps<'Bookings'>): R
   const today = useToday();
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState(route.params?.filter);
-  const [handingOver, setHandingOver] = useState<Booking>();
 
   const filter = filterInForce(chosen, query);
   const filtered = useMemo(() => filterBookings(shop, filter, today), [shop, filter, today]);
@@ -75,15 +71,7 @@ export function BookingsScreen({ route, navigation }: RouteProps<'Bookings'>): R
         </>
       }
     >
-      <RecordList
-        entries={found}
-        view={`${filter} ${query}`}
-        renderRow={(booking) => <BookingRow booking={booking} onHandOver={setHandingOver} />}
-        empty={empty}
-      />
-      {handingOver && (
-        <CollectDialog booking={handingOver} onClose={() => setHandingOver(undefined)} />
-      )}
+      <BookingList entries={found} view={`${filter} ${query}`} empty={empty} />
     </PushedScreen>
   );
 }

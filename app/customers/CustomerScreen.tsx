@@ -1,20 +1,17 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { Button, ButtonRow } from '@/components/Button';
-import { Column } from '@/components/layout';
-import { RecordList } from '@/components/RecordList';
+import { Button } from '@/components/Button';
 import { Caption, Heading } from '@/components/Text';
 import { bookingsOfCustomer } from '@/domain/customers/account';
 import { findRecord } from '@/domain/lookup';
-import type { Booking } from '@/domain/schema/records';
 import { useShop } from '@/hooks/useStores';
 
-import { BookingRow } from '../bookings/BookingRow';
-import { CollectDialog } from '../bookings/CollectDialog';
+import { BookingList } from '../bookings/BookingList';
 import type { RouteProps } from '../routes';
 import { ContactCard, MadeCard } from './CustomerCards';
 import { DeleteCustomer } from './DeleteCustomer';
 import { DeletedScreen, PushedScreen } from '../shared/PushedScreen';
+import { RecordHeader } from '../shared/RecordHeader';
 
 export function CustomerScreen({ route, navigation }: RouteProps<'Customer'>): ReactElement {
   const { id } = route.params;
@@ -22,7 +19,6 @@ export function CustomerScreen({ route, navigation }: RouteProps<'Customer'>): R
   const customer = findRecord(shop, 'customers', id);
   const bookings = useMemo(() => bookingsOfCustomer(shop, id), [shop, id]);
   const [deleting, setDeleting] = useState(false);
-  const [handingOver, setHandingOver] = useState<Booking>();
   if (!customer) return <DeletedScreen noun="customer" />;
 
   return (
@@ -37,24 +33,17 @@ export function CustomerScreen({ route, navigation }: RouteProps<'Customer'>): R
         />
       }
     >
-      <RecordList
+      <BookingList
         entries={bookings}
-        renderRow={(booking) => <BookingRow booking={booking} onHandOver={setHandingOver} />}
         header={
-          <Column gap="between">
-            <ContactCard customer={customer} />
-            <ButtonRow>
-              <Button
-                kind="secondary"
-                icon="edit"
-                title="Edit"
-                onPress={() => navigation.push('CustomerEditor', { id })}
-              />
-              <Button kind="danger" title="Delete" onPress={() => setDeleting(true)} />
-            </ButtonRow>
+          <RecordHeader
+            card={<ContactCard customer={customer} />}
+            onEdit={() => navigation.push('CustomerEditor', { id })}
+            onDelete={() => setDeleting(true)}
+          >
             <MadeCard customerId={id} />
             <Heading>Booking history</Heading>
-          </Column>
+          </RecordHeader>
         }
         empty={<Caption>No bookings yet.</Caption>}
       />
@@ -65,9 +54,6 @@ export function CustomerScreen({ route, navigation }: RouteProps<'Customer'>): R
           onDeleted={() => navigation.goBack()}
           onClose={() => setDeleting(false)}
         />
-      )}
-      {handingOver && (
-        <CollectDialog booking={handingOver} onClose={() => setHandingOver(undefined)} />
       )}
     </PushedScreen>
   );

@@ -10,7 +10,7 @@ import { useRoutes } from '../routes';
 
 export function DraftCard(): ReactElement | null {
   const routes = useRoutes();
-  // Under an open editor the draft changes at every keystroke, and nobody can see this card.
+  // A phone does not freeze the screen just under the editor, where each key changes the draft.
   const isShowing = useIsFocused();
   const draft = useStore(useStores().draft, (state) => (isShowing ? state.draft : undefined));
   if (!draft) return null;

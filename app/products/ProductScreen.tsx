@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { Button, ButtonRow } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Figure } from '@/components/Figure';
-import { Column, Row, Rule } from '@/components/layout';
+import { Row, Rule } from '@/components/layout';
 import { LowStockPill } from '@/components/Pill';
 import { RecordList } from '@/components/RecordList';
 import { Caption, Heading, Text } from '@/components/Text';
@@ -19,6 +19,7 @@ import { StockEntryDialog } from './StockEntryDialog';
 import { StockEntryRow } from './StockEntryRow';
 import { ConfirmChange } from '../shared/ConfirmChange';
 import { DeletedScreen, PushedScreen } from '../shared/PushedScreen';
+import { RecordHeader } from '../shared/RecordHeader';
 import { useEditing } from '../shared/useEditing';
 
 function ProductCard({ product }: { product: Product }): ReactElement {
@@ -65,19 +66,13 @@ export function ProductScreen({ route, navigation }: RouteProps<'Product'>): Rea
           <StockEntryRow entry={entry} level={level} unit={product.unit} onEdit={editing.edit} />
         )}
         header={
-          <Column gap="between">
-            <ProductCard product={product} />
-            <ButtonRow>
-              <Button
-                kind="secondary"
-                icon="edit"
-                title="Edit"
-                onPress={() => navigation.navigate('ProductEditor', { id })}
-              />
-              <Button kind="danger" title="Delete" onPress={() => setDeleting(true)} />
-            </ButtonRow>
+          <RecordHeader
+            card={<ProductCard product={product} />}
+            onEdit={() => navigation.navigate('ProductEditor', { id })}
+            onDelete={() => setDeleting(true)}
+          >
             <Heading>Stock entries</Heading>
-          </Column>
+          </RecordHeader>
         }
         empty={<Caption>None yet. Add what you have as the first entry.</Caption>}
       />

@@ -9,7 +9,7 @@ import { palette, type Tone } from '@/theme/palette';
 import { Row } from './layout';
 import { Text } from './Text';
 
-export const STATUS_TONES: Record<Status, Tone> = {
+const STATUS_TONES: Record<Status, Tone> = {
   Booked: 'softInk',
   InProgress: 'bronze',
   Ready: 'green',

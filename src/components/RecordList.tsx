@@ -12,7 +12,7 @@ const FIRST_ROWS = 40;
 
 const NO_ANCHORING = { disabled: true };
 
-interface Props<Entry> {
+export interface RecordListProps<Entry> {
   entries: readonly Entry[];
   renderRow: (entry: Entry) => ReactElement;
   /** Names the search and filter in force. When it changes, the list starts again from the top. */
@@ -21,7 +21,9 @@ interface Props<Entry> {
   empty: ReactElement;
 }
 
-export function RecordList<Entry extends { id: string }>(props: Props<Entry>): ReactElement {
+export function RecordList<Entry extends { id: string }>(
+  props: RecordListProps<Entry>,
+): ReactElement {
   const { entries, renderRow, view = '', header, empty } = props;
   const list = useRef<FlashListRef<Entry>>(null);
   const [grown, setGrown] = useState({ view, rows: FIRST_ROWS });

@@ -40,6 +40,10 @@ export type Collections = { readonly [Name in Collection]: readonly RecordOf[Nam
 /** Records are never changed in place: storage and the indexes tell what changed by identity. */
 export type Shop = Collections & { readonly settings: Settings };
 
+export function recordCount(collections: Record<Collection, { length: number }>): number {
+  return COLLECTIONS.reduce((sum, name) => sum + collections[name].length, 0);
+}
+
 export interface ChangeContext {
   now: string;
   today: Day;

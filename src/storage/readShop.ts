@@ -31,7 +31,7 @@ async function readCollection(store: KeyValueStore, pages: readonly Page[]): Pro
 
 /**
  * The whole shop, or undefined if the store has no root. It throws rather than return part of one.
- * Records were checked when they were saved, and checking them again would triple the launch.
+ * Records were checked when they were saved, and checking them again would add seconds to a launch.
  */
 export async function readShop(store: KeyValueStore): Promise<Stored | undefined> {
   const [rootText] = await store.read([ROOT_KEY]);

@@ -7,7 +7,6 @@ import { encodeRoot, pageKeysOf, ROOT_KEY, type Root } from './root';
 export interface SafetyCopy {
   /** Starts to catch up with this root, and returns at once. */
   follow: (root: Root) => void;
-
   exists: () => Promise<boolean>;
   read: () => Promise<Stored | undefined>;
   /** Drops everything that this root does not list, even if the copy then cannot catch up. */
@@ -46,7 +45,6 @@ export function createSafetyCopy(source: KeyValueStore, copy: KeyValueStore): Sa
       latest = root;
       void after(() => root === latest && mirror(root));
     },
-
     exists: async () => (await copy.keys()).includes(ROOT_KEY),
     read: () => readShop(copy),
     keepOnly: (root) =>

@@ -1,5 +1,5 @@
 import type { OnProgress } from '@/domain/progress';
-import { COLLECTIONS, type Shop } from '@/domain/shop';
+import { COLLECTIONS, recordCount, type Shop } from '@/domain/shop';
 
 import { bestEffort } from './bestEffort';
 import type { KeyValueStore } from './keyValueStore';
@@ -24,7 +24,7 @@ export async function writePages({
   base,
   onProgress,
 }: PageWork): Promise<Root['pages']> {
-  const total = COLLECTIONS.reduce((sum, name) => sum + shop[name].length, 0);
+  const total = recordCount(shop);
   const pages = {} as Root['pages'];
   const written: string[] = [];
   let done = 0;

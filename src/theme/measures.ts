@@ -1,11 +1,11 @@
+import { palette } from './palette';
+
 export const space = {
   hair: 2,
   tight: 4,
   close: 8,
   between: 12,
   gutter: 16,
-  section: 24,
-  wide: 32,
 } as const;
 export type Space = keyof typeof space;
 
@@ -25,5 +25,5 @@ export const size = {
 export const lift = {
   card: '0 1px 3px rgba(44,40,37,0.04)',
   footer: '0 -2px 8px rgba(44,40,37,0.06)',
-  focusRing: '0 0 0 1px #80603D',
+  focusRing: `0 0 0 1px ${palette.bronze}`,
 } as const;

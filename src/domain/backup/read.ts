@@ -6,7 +6,7 @@ import type { OnProgress } from '../progress';
 import { Refusal } from '../refusal';
 import { instant } from '../schema/fields';
 import { settingsSchema, type Booking, type Product, type StockEntry } from '../schema/records';
-import { COLLECTIONS, type Collection, type Collections, type Shop } from '../shop';
+import { COLLECTIONS, recordCount, type Collection, type Collections, type Shop } from '../shop';
 import { firstShortfall, levelAfter, replay } from '../stock/replay';
 import { capitalised } from '../text';
 import { openEnvelope } from './envelope';
@@ -73,7 +73,7 @@ export async function readBackup(text: string, onProgress: OnProgress): Promise<
   const settings = checkAgainst(settingsSchema, file.settings);
   if ('problem' in settings) throw refusal('settings', settings.problem);
 
-  const total = COLLECTIONS.reduce((sum, collection) => sum + file[collection].length, 0);
+  const total = recordCount(file);
   const seen = new Set<string>();
   // Filled in an order in which a record refers only to collections that are already whole.
   let read = {} as Collections;

@@ -1,5 +1,5 @@
 import type { OnProgress } from '../progress';
-import { COLLECTIONS, type Shop } from '../shop';
+import { COLLECTIONS, recordCount, type Shop } from '../shop';
 import { BACKUP_VERSION } from './format';
 
 const RECORDS_PER_PIECE = 200;
@@ -11,7 +11,7 @@ export async function writeBackup(
   append: (text: string) => void,
   onProgress: OnProgress,
 ): Promise<void> {
-  const total = COLLECTIONS.reduce((sum, collection) => sum + shop[collection].length, 0);
+  const total = recordCount(shop);
   let written = 0;
 
   const heading = { schemaVersion: BACKUP_VERSION, exportedAt, settings: shop.settings };

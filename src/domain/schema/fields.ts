@@ -13,9 +13,14 @@ export function id(label = 'Id'): Rule<string> {
   return z.guid(`${label} must be a UUID`);
 }
 
+function anyText(label: string): z.ZodString {
+  return z.string({
+    error: ({ input }) => `${label} ${input == null ? 'is required' : 'must be text'}`,
+  });
+}
+
 function boundedText(label: string, most: number): z.ZodString {
-  return z
-    .string({ error: ({ input }) => `${label} ${input == null ? 'is required' : 'must be text'}` })
+  return anyText(label)
     .trim()
     .refine(
       // An emoji is two units of `length` but one character to its writer.
@@ -42,8 +47,7 @@ export function optionalText(label: string, most: number): Optional<string> {
 }
 
 export function phone(label: string): Rule<string> {
-  return z
-    .string({ error: ({ input }) => `${label} ${input == null ? 'is required' : 'must be text'}` })
+  return anyText(label)
     .overwrite(cleanPhone)
     .min(1, `${label} is required`)
     .regex(/^\+?\d*$/, `${label} may hold only digits, with + at the start`)

@@ -64,7 +64,7 @@ export const bookingItemSchema = record({
   itemNotes: field.optionalText('Item notes', LIMITS.itemNotes),
 });
 
-export const bookingServiceSchema = record({
+const bookingServiceSchema = record({
   id,
   bookingId,
   serviceId: field.id('Service id'),

@@ -65,7 +65,6 @@ export function CustomerSearch(): ReactElement {
                 key={id}
                 title={name}
                 caption={joinPresent([phone, altPhone])}
-
                 onPress={() => chooseCustomer(id)}
               />
             ))}
