@@ -1,7 +1,7 @@
 import type { BookingValues } from './values';
 import { customersSharingPhone, searchCustomers } from '../../customers/search';
 import { findRecord } from '../../lookup';
-import { looksLikePhone } from '../../phone';
+import { cleanPhone, looksLikePhone, phoneKey } from '../../phone';
 import type { Customer } from '../../schema/records';
 import type { Shop } from '../../shop';
 import { plainDigits } from '../../text';
@@ -11,13 +11,28 @@ type NewCustomer = BookingValues['newCustomer'];
 // Five digits or more, so that a name such as "Flat 12" stays a name.
 const PHONE_IN_TEXT = /\(?\+?(?:\d[\s().-]*){5,}/;
 
+const INDIAN_MOBILE = /(?:\+91[\s-]*|\b(?:(?:00)?91|0)[\s-]*|\b)[6-9]\d{4}[\s-]?\d{5}\b/;
+const FOREIGN_CODE = /^\(?(?:\+|00)(?!91)/;
+const MOBILE_DIGITS = 10;
+
+/** In "Ravi 2 90000 11111" the digits run together, but the 2 belongs to the name. */
+function phoneWithin(text: string): string | undefined {
+  const run = PHONE_IN_TEXT.exec(text)?.[0];
+  if (!run || FOREIGN_CODE.test(run)) return run;
+  const tooLong = phoneKey(cleanPhone(run)).length > MOBILE_DIGITS;
+  return (tooLong && INDIAN_MOBILE.exec(run)?.[0]) || run;
+}
+
 /** Reads "Asha", "90000 54321" or "Asha 90000 54321" as a new customer's fields. */
 export function splitNameAndPhone(typed: string): NewCustomer {
   const plain = plainDigits(typed);
   if (looksLikePhone(plain)) return { name: '', phone: plain };
-  const phone = PHONE_IN_TEXT.exec(plain)?.[0];
+  const phone = phoneWithin(plain);
   if (!phone) return { name: typed.trim(), phone: '' };
-  const name = plain.replace(phone, ' ').replace(/^[\s,:-]+|[\s,:-]+$/g, '');
+  const name = plain
+    .replace(phone, ' ')
+    .replace(/\s+/g, ' ')
+    .replace(/^[\s,:-]+|[\s,:-]+$/g, '');
   return { name, phone: phone.replace(/[\s.(-]+$/, '') };
 }
 

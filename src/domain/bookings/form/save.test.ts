@@ -190,6 +190,12 @@ test.each([
   ['Leela (9811122333)', 'Leela', '(9811122333)'],
   ['सुनीता ९८१११२२३३३', 'सुनीता', '9811122333'],
   ['Flat 12', 'Flat 12', ''],
+  ['Ravi 2 9000011111', 'Ravi 2', '9000011111'],
+  ['Flat 12 090000 11111', 'Flat 12', '090000 11111'],
+  ['Ravi +91 90000-11111 2', 'Ravi 2', '+91 90000-11111'],
+  ['9000011111 2nd floor', '2nd floor', '9000011111'],
+  ['Ravi (+91) 90000 11111', 'Ravi', '(+91) 90000 11111'],
+  ['Ravi +44 7911123456', 'Ravi', '+44 7911123456'],
 ])('%j prefills a new customer', (typed, name, phone) => {
   expect(splitNameAndPhone(typed)).toEqual({ name, phone });
 });
