@@ -15,8 +15,7 @@ export function BillCard({ booking }: { booking: Booking }): ReactElement {
   const money = useMoney();
   const standing = standingOf(booking);
   const lines = [
-    ...booking.items.map(({ id, quantity, packageId, packagePrice }) => ({
-      id,
+    ...booking.items.map(({ quantity, packageId, packagePrice }) => ({
       quantity,
       name: requireRecord(shop, 'stitchingPackages', packageId).name,
       price: packagePrice,
@@ -27,9 +26,9 @@ export function BillCard({ booking }: { booking: Booking }): ReactElement {
   return (
     <Card title="Estimate">
       <Divided>
-        {lines.map(({ id, name, quantity, price }) => (
+        {lines.map(({ name, quantity, price }, position) => (
           <BillLine
-            key={id}
+            key={position}
             name={name}
             detail={`${quantity} × ${money(price)}`}
             amount={money(lineAmount(quantity, price))}

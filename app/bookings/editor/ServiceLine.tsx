@@ -23,7 +23,7 @@ export function ServiceLine({ line, position, onRemove }: Props): ReactElement {
   const name = findRecord(useShop(), 'extraServices', line.serviceId)?.name ?? 'Service';
   const { frameRef } = useField({ control, name: `services.${position}.serviceId` });
   const unavailable = useEditorState(({ estimate }) => {
-    const reading = estimate.lines[line.id];
+    const reading = estimate.lines.services[line.id];
     return reading && 'problem' in reading && reading.field === 'serviceId' && reading.problem;
   });
 
@@ -39,7 +39,7 @@ export function ServiceLine({ line, position, onRemove }: Props): ReactElement {
           label={`${name} quantity`}
           noun={`${name} quantity`}
         >
-          <LineAmount lineId={line.id} />
+          <LineAmount list="services" lineId={line.id} />
         </StepperField>
       )}
     </Column>

@@ -34,7 +34,7 @@ function ItemSummary({ id, position }: Place): ReactElement {
     <>
       <Text as="strong">{joinPresent([`Item ${position + 1}`, garment])}</Text>
       {detail !== '' && <Caption numberOfLines={2}>{detail}</Caption>}
-      <LineAmount lineId={id} explains />
+      <LineAmount list="items" lineId={id} explains />
     </>
   );
 }
@@ -82,7 +82,7 @@ export function ItemCard({
             noun="quantity"
             required
           >
-            <LineAmount lineId={id} />
+            <LineAmount list="items" lineId={id} />
           </StepperField>
           <SuggestingField position={position} field="fabric" label="Fabric" />
           <SuggestingField position={position} field="design" label="Design" />

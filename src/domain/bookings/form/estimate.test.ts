@@ -26,6 +26,13 @@ test('2 shirts and 2 button fittings make ₹860, and ₹300 leaves ₹560', () 
   });
 });
 
+test('an item and a service that share an id, as an imported file may have, both count', () => {
+  const form = small.form();
+  form.services[0]!.id = form.items[0]!.id;
+  const { id } = small.save(form);
+  expect(estimate(small.reopen(id))).toMatchObject({ total: 86_000, incomplete: false });
+});
+
 test('three at 19.99 are 59.97', () => {
   small.editPrice('stitchingPackages', small.shirtBasic, { price: 1_999 });
   expect(estimate(small.form({ items: [small.item({ quantity: '3' })], services: [] })).total).toBe(
@@ -59,7 +66,7 @@ describe('after the package has gone up to ₹500', () => {
 
   test('quantity 3 re-prices the line, and says so', () => {
     form.items[0]!.quantity = '3';
-    expect(estimate(form).lines[form.items[0]!.id]).toMatchObject({
+    expect(estimate(form).lines.items[form.items[0]!.id]).toMatchObject({
       price: 50_000,
       priceWas: 40_000,
     });

@@ -4,29 +4,29 @@ import { paidApartFrom, takesPayments } from '../payments';
 import { standingFrom, totalOf, type Standing } from '../pricing';
 import { typedAdvance } from './fields';
 import { readItem, readService, type LineReading, type PricedLine } from './lines';
-import type { BookingValues } from './values';
+import type { BookingLines, BookingValues } from './values';
 
 export interface Estimate {
-  /** Each item and service, by its id. */
-  lines: Record<string, LineReading>;
+  /** Each line by its id. The lists are apart, since an imported item and service may share one. */
+  lines: Record<keyof BookingLines, Record<string, LineReading>>;
   total: number;
   standing: Standing;
   /** A line, or the amount received, cannot be read yet and is left out. */
   incomplete: boolean;
 }
 
-function isPriced(reading: LineReading | undefined): reading is PricedLine {
-  return reading !== undefined && 'price' in reading;
+function isPriced(reading: LineReading): reading is PricedLine {
+  return 'price' in reading;
 }
 
 export function estimateOf(values: BookingValues, shop: Shop): Estimate {
   const saved = findRecord(shop, 'bookings', values.id);
-  const lines: Estimate['lines'] = {};
-  for (const line of values.items) lines[line.id] = readItem(line, shop, saved);
-  for (const line of values.services) lines[line.id] = readService(line, shop, saved);
+  const lines: Estimate['lines'] = { items: {}, services: {} };
+  for (const line of values.items) lines.items[line.id] = readItem(line, shop, saved);
+  for (const line of values.services) lines.services[line.id] = readService(line, shop, saved);
 
-  const items = values.items.map(({ id }) => lines[id]).filter(isPriced);
-  const services = values.services.map(({ id }) => lines[id]).filter(isPriced);
+  const items = Object.values(lines.items).filter(isPriced);
+  const services = Object.values(lines.services).filter(isPriced);
   const { total } = totalOf(
     items.map(({ quantity, price }) => ({ quantity, packagePrice: price })),
     services,
@@ -38,6 +38,8 @@ export function estimateOf(values: BookingValues, shop: Shop): Estimate {
     lines,
     total,
     standing: standingFrom(total, paid, saved !== undefined && !takesPayments(saved)),
-    incomplete: advance === undefined || !Object.values(lines).every(isPriced),
+    incomplete:
+      advance === undefined ||
+      items.length + services.length < values.items.length + values.services.length,
   };
 }
