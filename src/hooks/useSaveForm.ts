@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -43,6 +43,15 @@ export function useSaveForm<Values extends FieldValues, Output>(
   const [saving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string>();
 
+  // The user can leave during a slow save, and `onSaved` would then close some other screen.
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
+
   function goTo(field: string): void {
     reveal?.(field);
     // A field that was folded away exists only after the next draw.
@@ -53,7 +62,7 @@ export function useSaveForm<Values extends FieldValues, Output>(
     setSaving(true);
     try {
       await shop.apply(change(output), () => {
-        onSaved(output);
+        if (isOpen.current) onSaved(output);
         confirmDone(confirmation);
       });
     } catch (error) {
