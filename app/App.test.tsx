@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 
 import { deviceServices } from '@/services';
 import { createAppStores } from '@/stores/appStores';
@@ -61,6 +61,42 @@ test('a booking is taken, paid, collected and found again after a restart', asyn
   await restart();
   await tap('Bookings', 'Collected', /^Booking 1,.* Asha Rao, Shirt × 2/);
   expect(screen.getByLabelText('Paid ₹800')).toBeOnTheScreen();
+});
+
+test('a dialog that opens under a keyboard that is already up leaves room for it', async () => {
+  async function layOut() {
+    const event = { persist: () => undefined, nativeEvent: { layout: { y: 0, height: 720 } } };
+    for (const space of screen.UNSAFE_getAllByType(KeyboardAvoidingView)) {
+      fireEvent(space.children[0] as any, 'layout', event);
+    }
+    await flush();
+  }
+  await launch();
+  await tap('New booking');
+  await layOut();
+  act(() => DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates: { screenY: 430 } }));
+  await tap('New service');
+  await layOut();
+
+  const paddings = [];
+  for (let view = screen.getByText('Save service').parent; view; view = view.parent) {
+    paddings.push(StyleSheet.flatten(view.props.style)?.paddingBottom);
+  }
+  expect(paddings).toContain(290);
+});
+
+test('going back during a slow save closes one screen, not two', async () => {
+  await launch();
+  await takeBooking();
+  await tap('Save booking', 'Edit');
+  const write = jest.mocked(AsyncStorage.setItem).getMockImplementation()!;
+  jest.mocked(AsyncStorage.setItem).mockImplementationOnce(async (key, value) => {
+    await new Promise((resolve) => setTimeout(resolve, 1_000));
+    return write(key, value);
+  });
+  await tap('Save booking', 'Back');
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
+  expect(screen.getByText('Booking details')).toBeOnTheScreen();
 });
 
 test('on Android, a database that deleted itself is restored from the safety copy', async () => {

@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 import { BehindDialogs } from '@/components/Dialog';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ICON_FONT } from '@/components/Icon';
+import { KeyboardSpace } from '@/components/KeyboardSpace';
 import { TapShield } from '@/components/TapShield';
 import { Toasts } from '@/components/Toasts';
 import { StoresContext } from '@/hooks/useStores';
@@ -39,14 +40,20 @@ export function App({ stores }: { stores: AppStores }): ReactElement {
       <StatusBar style="dark" />
       <SafeAreaProvider>
         <StoresContext value={stores}>
-          <ErrorBoundary>
-            <PaperProvider theme={paperTheme}>
-              <BehindDialogs>
-                {canDraw &&
-                  (phase.name === 'ready' ? <Navigator /> : <LaunchProblemScreen phase={phase} />)}
-              </BehindDialogs>
-            </PaperProvider>
-          </ErrorBoundary>
+          <KeyboardSpace>
+            <ErrorBoundary>
+              <PaperProvider theme={paperTheme}>
+                <BehindDialogs>
+                  {canDraw &&
+                    (phase.name === 'ready' ? (
+                      <Navigator />
+                    ) : (
+                      <LaunchProblemScreen phase={phase} />
+                    ))}
+                </BehindDialogs>
+              </PaperProvider>
+            </ErrorBoundary>
+          </KeyboardSpace>
         </StoresContext>
         <TapShield />
         <Toasts />

@@ -5,7 +5,6 @@ import { create } from 'zustand';
 
 import { corner, size, space } from '@/theme/measures';
 
-import { KeyboardSpace } from './KeyboardSpace';
 import { Scroller } from './Scroller';
 import { Heading } from './Text';
 
@@ -42,22 +41,20 @@ export function Dialog({ title, onDismiss, actions, children }: Props): ReactEle
 
   return (
     <Portal>
-      <KeyboardSpace>
-        <PaperDialog
-          visible
-          dismissable={Boolean(onDismiss)}
-          onDismiss={onDismiss}
-          style={styles.dialog}
-        >
-          <View role="dialog" aria-modal aria-label={title} style={styles.body}>
-            <Scroller>
-              <Heading as="headerTitle">{title}</Heading>
-              {children}
-            </Scroller>
-            {actions && <View style={styles.actions}>{actions}</View>}
-          </View>
-        </PaperDialog>
-      </KeyboardSpace>
+      <PaperDialog
+        visible
+        dismissable={Boolean(onDismiss)}
+        onDismiss={onDismiss}
+        style={styles.dialog}
+      >
+        <View role="dialog" aria-modal aria-label={title} style={styles.body}>
+          <Scroller>
+            <Heading as="headerTitle">{title}</Heading>
+            {children}
+          </Scroller>
+          {actions && <View style={styles.actions}>{actions}</View>}
+        </View>
+      </PaperDialog>
     </Portal>
   );
 }

@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
-/** Fills the window down to the keyboard. Edge-to-edge Android no longer resizes it for us. */
+/**
+ * Fills the window down to the keyboard, since edge-to-edge Android no longer resizes it. One wraps
+ * the whole app: one made with each screen or dialog would miss a keyboard that is already open.
+ */
 export function KeyboardSpace({ children }: { children: ReactNode }): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>

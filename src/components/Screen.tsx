@@ -6,7 +6,6 @@ import { lift, size, space } from '@/theme/measures';
 import { palette } from '@/theme/palette';
 
 import { IconButton } from './Button';
-import { KeyboardSpace } from './KeyboardSpace';
 import { centredColumn, Column, Row } from './layout';
 import { Caption, Text } from './Text';
 
@@ -31,28 +30,26 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <KeyboardSpace>
-      <View
-        role="main"
-        style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
-      >
-        <Row style={styles.header}>
-          {onBack && <IconButton icon="back" label="Back" repeatable onPress={onBack} />}
-          <Column fill style={styles.titles}>
-            <Text as="headerTitle" role="heading" aria-level={1} numberOfLines={1}>
-              {title}
-            </Text>
-            {subtitle !== undefined && <Caption numberOfLines={1}>{subtitle}</Caption>}
-          </Column>
-          {onBack && <View style={styles.oppositeBack} />}
-        </Row>
-        {controls && <View style={styles.controls}>{controls}</View>}
-        <Column fill>{children}</Column>
-        <View style={[Boolean(footer) && styles.footer, { paddingBottom: bottom }]}>
-          {footer && <View style={styles.footerContent}>{footer}</View>}
-        </View>
+    <View
+      role="main"
+      style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      <Row style={styles.header}>
+        {onBack && <IconButton icon="back" label="Back" repeatable onPress={onBack} />}
+        <Column fill style={styles.titles}>
+          <Text as="headerTitle" role="heading" aria-level={1} numberOfLines={1}>
+            {title}
+          </Text>
+          {subtitle !== undefined && <Caption numberOfLines={1}>{subtitle}</Caption>}
+        </Column>
+        {onBack && <View style={styles.oppositeBack} />}
+      </Row>
+      {controls && <View style={styles.controls}>{controls}</View>}
+      <Column fill>{children}</Column>
+      <View style={[Boolean(footer) && styles.footer, { paddingBottom: bottom }]}>
+        {footer && <View style={styles.footerContent}>{footer}</View>}
       </View>
-    </KeyboardSpace>
+    </View>
   );
 }
 
