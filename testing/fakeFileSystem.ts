@@ -57,6 +57,15 @@ export class File extends Entry {
     return this.content();
   }
 
+  open() {
+    const bytes = Buffer.from(this.content());
+    let offset = 0;
+    return {
+      readBytes: (length: number) => new Uint8Array(bytes.subarray(offset, (offset += length))),
+      close: () => undefined,
+    };
+  }
+
   delete(): void {
     this.content();
     disk.beforeStep();
@@ -89,6 +98,8 @@ export class Directory extends Entry {
     this.list().forEach((file) => file.delete());
   }
 }
+
+export const FileMode = { ReadOnly: 'r' };
 
 export const Paths = {
   document: new Directory('file:///documents'),

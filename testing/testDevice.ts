@@ -1,3 +1,4 @@
+import type { PickedFile } from '@/domain/backup/text';
 import type { KeyValueStore, StoragePlace } from '@/storage/keyValueStore';
 import { memoryMarker, memoryStore } from '@/storage/memoryStore';
 import { createAppStores, type AppStores } from '@/stores/appStores';
@@ -11,6 +12,13 @@ export const noProgress = async (): Promise<void> => undefined;
 /** Lets everything that is waiting on an in-memory store finish. */
 export function settle(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve));
+}
+
+export function pickedFile(bytes: Uint8Array): PickedFile {
+  return {
+    size: bytes.length,
+    read: async (start, length) => bytes.subarray(start, start + length),
+  };
 }
 
 // Shared, so that no two launches in one test make the same id.
@@ -39,7 +47,8 @@ export class TestDevice<Store extends KeyValueStore = ReturnType<typeof memorySt
       newId: this.newId,
       dial: async (phone) => void this.dialled.push(phone),
       files: {
-        pick: async () => this.file,
+        pick: async (read) =>
+          this.file === undefined ? undefined : read(pickedFile(Buffer.from(this.file))),
         share: async (_name, write) => {
           this.file = '';
           await write((text) => (this.file += text));

@@ -2,7 +2,9 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { textOf } from '@/domain/backup/text';
 import { disk } from 'testing/fakeFileSystem';
+import { noProgress } from 'testing/testDevice';
 
 import { backupFiles } from './backupFiles';
 
@@ -18,6 +20,8 @@ function userPicks(text: string) {
     .mockResolvedValue({ canceled: false, assets: [{ uri: COPY, name: 'x', lastModified: 0 }] });
 }
 
+const pick = () => backupFiles.pick((file) => textOf(file, noProgress));
+
 beforeEach(() => {
   disk.reset();
   jest.restoreAllMocks();
@@ -26,22 +30,31 @@ beforeEach(() => {
 
 test('any kind of file can be picked, and its copy is deleted once read', async () => {
   userPicks('{"a":"₹"}');
-  expect(await backupFiles.pick()).toBe('{"a":"₹"}');
+  expect(await pick()).toBe('{"a":"₹"}');
   expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: '*/*' }));
   expect(disk.files.size).toBe(0);
 });
 
+test('a large file is never asked for whole, and letters that span two pieces survive', async () => {
+  const text = 'सुनीता ₹🧵'.repeat(100_000);
+  userPicks(text);
+  const whole = jest.spyOn(File.prototype, 'text');
+  expect((await pick()) === text).toBe(true);
+  expect(whole).not.toHaveBeenCalled();
+});
+
 test('a cancelled picker gives nothing', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
-  expect(await backupFiles.pick()).toBeUndefined();
+  expect(await pick()).toBeUndefined();
 });
 
 test('an oversized file is refused without being read', async () => {
   userPicks('{}');
   jest.spyOn(File.prototype, 'size', 'get').mockReturnValue(2e8);
-  const text = jest.spyOn(File.prototype, 'text');
-  await expect(backupFiles.pick()).rejects.toThrow('larger than the limit of 150 MB');
-  expect([text.mock.calls.length, disk.files.size]).toEqual([0, 0]);
+  const readBytes = jest.fn();
+  jest.spyOn(File.prototype, 'open').mockReturnValue({ readBytes, close: jest.fn() } as any);
+  await expect(pick()).rejects.toThrow('larger than the limit of 150 MB');
+  expect([readBytes.mock.calls.length, disk.files.size]).toEqual([0, 0]);
 });
 
 test('each export is a new whole file, kept until the cache is cleared', async () => {

@@ -1,9 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { refuseOversizedBackup } from '@/domain/backup/format';
 import type { BackupFiles } from '@/stores/services';
 
 const EXPORTS_FOLDER = 'exports';
@@ -11,15 +10,19 @@ const EXPORTS_FOLDER = 'exports';
 const PICKER_FOLDER = 'DocumentPicker';
 
 export const backupFiles: BackupFiles = {
-  pick: async () => {
+  pick: async (read) => {
     // A JSON filter would grey out a backup that came through a chat app as plain bytes.
     const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
     if (!assets?.[0]) return undefined;
     const copy = new File(assets[0].uri);
+    const handle = copy.open(FileMode.ReadOnly);
     try {
-      refuseOversizedBackup(copy.size);
-      return await copy.text();
+      return await read({
+        size: copy.size,
+        read: async (_start, length) => handle.readBytes(length),
+      });
     } finally {
+      handle.close();
       copy.delete();
     }
   },

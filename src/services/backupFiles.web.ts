@@ -1,6 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { refuseOversizedBackup } from '@/domain/backup/format';
 import type { BackupFiles } from '@/stores/services';
 
 /** The browser reads a download from its address after the click, so the address is kept a while. */
@@ -11,13 +10,17 @@ function clearCache(): void {
 }
 
 export const backupFiles: BackupFiles = {
-  pick: async () => {
+  pick: async (read) => {
     const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
     const asset = assets?.[0];
     if (!asset?.file) return undefined;
     URL.revokeObjectURL(asset.uri);
-    refuseOversizedBackup(asset.file.size);
-    return asset.file.text();
+    const { file } = asset;
+    return read({
+      size: file.size,
+      read: async (start, length) =>
+        new Uint8Array(await file.slice(start, start + length).arrayBuffer()),
+    });
   },
 
   share: async (name, write) => {

@@ -1,8 +1,9 @@
+import type { PickedFile } from '@/domain/backup/text';
 import type { StoragePlace } from '@/storage/keyValueStore';
 
 export interface BackupFiles {
-  /** The text of the file that the user chooses, or undefined if they cancel. */
-  pick: () => Promise<string | undefined>;
+  /** Has `read` take the text from the file that the user chooses. Undefined if they cancel. */
+  pick: (read: (file: PickedFile) => Promise<string>) => Promise<string | undefined>;
   /** Has `write` fill a new file, offers the file to the user, and gives its size in bytes. */
   share: (
     name: string,

@@ -1,5 +1,6 @@
 import { backupFileName } from '@/domain/backup/format';
 import { readBackup, type Backup } from '@/domain/backup/read';
+import { textOf } from '@/domain/backup/text';
 import { writeBackup } from '@/domain/backup/write';
 import { dayOf } from '@/domain/dates';
 import type { OnProgress } from '@/domain/progress';
@@ -12,6 +13,9 @@ import type { LaunchStore } from './launchStore';
 import type { Enqueue } from './queue';
 import type { Services } from './services';
 import type { ShopStore } from './shopStore';
+
+/** The part of a check's progress bar that stands for reading the file. */
+const READING_SHARE = 0.2;
 
 /** The actions that take or replace every record at once. */
 export interface WholeShop {
@@ -54,10 +58,11 @@ export function createWholeShop({
         writeBackup(shop.getState().shop, now().toISOString(), append, onProgress),
       ),
     pickBackup: async (onProgress) => {
-      const text = await files.pick();
+      const text = await files.pick((file) =>
+        textOf(file, (done) => onProgress(done * READING_SHARE)),
+      );
       if (text === undefined) return undefined;
-      await onProgress(0);
-      return readBackup(text, onProgress);
+      return readBackup(text, (done) => onProgress(READING_SHARE + done * (1 - READING_SHARE)));
     },
     replaceWith,
     erase: async () => {

@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import { noProgress } from 'testing/testDevice';
+import { noProgress, pickedFile } from 'testing/testDevice';
 
 import { refuseOversizedBackup } from './format';
 import { readBackup } from './read';
+import { textOf } from './text';
 import { writeBackup } from './write';
 
 const TEXT = readFileSync('fixtures/backup-v1.json', 'utf8');
@@ -25,6 +26,14 @@ test('the frozen version 1 backup opens whole, and exports as it came', async ()
   await writeBackup(shop, exportedAt, (piece) => (text += piece), noProgress);
   expect(JSON.parse(text)).toEqual({ schemaVersion, exportedAt, ...RECORDS });
 });
+
+test.each<BufferEncoding>(['latin1', 'utf16le'])(
+  'a file saved as %s is refused, not misread',
+  async (encoding) => {
+    const file = pickedFile(Buffer.from('{"name":"José"}', encoding));
+    await expect(textOf(file, noProgress)).rejects.toThrow('not saved as UTF-8');
+  },
+);
 
 test.each<[string, string]>([
   ['', 'This file is empty'],
