@@ -1,7 +1,7 @@
 import { BOOKINGS_BY_CUSTOMER } from './customers/account';
 import { DIRECTORY } from './customers/search';
-import { CHOICES } from './garments/choices';
 import { WHOLE_REGISTER } from './garments/register';
+import { ALL_CHOICES } from './garments/suggestions';
 import { ID_INDEXES } from './lookup';
 import type { Shop } from './shop';
 
@@ -10,9 +10,9 @@ export function warmIndexes({ customers, bookings }: Shop): boolean {
   return (
     ID_INDEXES.customers.warm(customers) &&
     ID_INDEXES.bookings.warm(bookings) &&
-    CHOICES.warm(bookings) &&
     DIRECTORY.warm(customers) &&
     BOOKINGS_BY_CUSTOMER.warm(bookings) &&
+    ALL_CHOICES.warm(bookings) &&
     WHOLE_REGISTER.warm(bookings)
   );
 }

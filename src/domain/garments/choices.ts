@@ -1,4 +1,4 @@
-import { liveIndex } from '../lists/liveIndex';
+import { liveIndex, type LiveIndex } from '../lists/liveIndex';
 import type { Booking } from '../schema/records';
 import { fold } from '../text';
 
@@ -56,11 +56,18 @@ function countItems(tallies: Record<ChoiceField, Tally>, { items }: Booking, ste
   }
 }
 
-export const CHOICES = liveIndex<Booking, Record<ChoiceField, Tally>>({
-  create: () => ({ fabric: newTally(), design: newTally(), collar: newTally(), cuff: newTally() }),
-  add: (tallies, booking) => countItems(tallies, booking, 1),
-  remove: (tallies, booking) => countItems(tallies, booking, -1),
-});
+export function choiceIndex(): LiveIndex<Booking, Record<ChoiceField, Tally>> {
+  return liveIndex<Booking, Record<ChoiceField, Tally>>({
+    create: () => ({
+      fabric: newTally(),
+      design: newTally(),
+      collar: newTally(),
+      cuff: newTally(),
+    }),
+    add: (tallies, booking) => countItems(tallies, booking, 1),
+    remove: (tallies, booking) => countItems(tallies, booking, -1),
+  });
+}
 
 export function usualSpelling({ spellings }: Choice): string {
   return spellings.reduce((usual, other) => (other.uses > usual.uses ? other : usual)).text;

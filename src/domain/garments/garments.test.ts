@@ -48,6 +48,18 @@ test('the most used come first among many', () => {
   });
 });
 
+test("a blank field offers the last 1,000 bookings' choices, and typing reaches older ones", () => {
+  const old = bookFabrics(ravi, 'Old muslin');
+  const recent = bookFabrics(ravi, 'Denim');
+  const withRecent = (count: number) => ({
+    ...small.shop,
+    bookings: [old, ...Array.from({ length: count }, () => recent)],
+  });
+  expect(suggestionsFor(withRecent(999), 'fabric', '', '')).toEqual(['Denim', 'Old muslin']);
+  expect(suggestionsFor(withRecent(1_000), 'fabric', '', '')).toEqual(['Denim']);
+  expect(suggestionsFor(withRecent(1_000), 'fabric', '', 'mus')).toEqual(['Old muslin']);
+});
+
 test('a new shop offers common collars and cuffs', () => {
   expect(suggestionsFor(small.shop, 'collar', '', '')).toEqual([
     'Regular',

@@ -1,9 +1,14 @@
 import { bookingsOfCustomer } from '../customers/account';
 import type { Shop } from '../shop';
 import { fold } from '../text';
-import { CHOICES, usualSpelling, type Choice, type ChoiceField } from './choices';
+import { choiceIndex, usualSpelling, type Choice, type ChoiceField } from './choices';
 
 const MOST_SUGGESTIONS = 8;
+
+/** A blank field offers what is in use now, so the editor opens without reading the whole history. */
+const RECENT_BOOKINGS = 1_000;
+const RECENT_CHOICES = choiceIndex();
+export const ALL_CHOICES = choiceIndex();
 
 const COMMON_CHOICES: Record<ChoiceField, string[]> = {
   fabric: [],
@@ -46,7 +51,11 @@ export function suggestionsFor(
   for (const { items } of customerId === '' ? [] : bookingsOfCustomer(shop, customerId)) {
     for (const item of items) offer(item[field]);
   }
-  mostUsed(CHOICES.of(shop.bookings)[field].byKey.values(), fits).map(usualSpelling).forEach(offer);
+  const tallies =
+    sought === ''
+      ? RECENT_CHOICES.of(shop.bookings.slice(-RECENT_BOOKINGS))
+      : ALL_CHOICES.of(shop.bookings);
+  mostUsed(tallies[field].byKey.values(), fits).map(usualSpelling).forEach(offer);
   COMMON_CHOICES[field].forEach(offer);
   return [...byKey.values()];
 }
