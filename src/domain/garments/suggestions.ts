@@ -1,4 +1,5 @@
 import { bookingsOfCustomer } from '../customers/account';
+import { rememberEach } from '../lists/remember';
 import type { Shop } from '../shop';
 import { fold } from '../text';
 import { choiceIndex, usualSpelling, type Choice, type ChoiceField } from './choices';
@@ -7,6 +8,7 @@ const MOST_SUGGESTIONS = 8;
 
 /** A blank field offers what is in use now, so the editor opens without reading the whole history. */
 const RECENT_BOOKINGS = 1_000;
+const recentOf = rememberEach((bookings: Shop['bookings']) => bookings.slice(-RECENT_BOOKINGS));
 const RECENT_CHOICES = choiceIndex();
 export const ALL_CHOICES = choiceIndex();
 
@@ -52,9 +54,7 @@ export function suggestionsFor(
     for (const item of items) offer(item[field]);
   }
   const tallies =
-    sought === ''
-      ? RECENT_CHOICES.of(shop.bookings.slice(-RECENT_BOOKINGS))
-      : ALL_CHOICES.of(shop.bookings);
+    sought === '' ? RECENT_CHOICES.of(recentOf(shop.bookings)) : ALL_CHOICES.of(shop.bookings);
   mostUsed(tallies[field].byKey.values(), fits).map(usualSpelling).forEach(offer);
   COMMON_CHOICES[field].forEach(offer);
   return [...byKey.values()];
