@@ -4,7 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { BookingFilter } from '@/domain/bookings/list';
+import type { BookingFilter } from '@/domain/bookings/queries';
 
 export type Routes = {
   Home: undefined;

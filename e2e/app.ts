@@ -1,7 +1,7 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
-import type { Shop } from '@/domain/shop';
+import type { Shop } from '@/domain/shop/shop';
 import { asBackupText } from 'testing/generateShop';
 import { TODAY } from 'testing/smallShop';
 

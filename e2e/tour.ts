@@ -1,4 +1,4 @@
-import type { Shop } from '@/domain/shop';
+import type { Shop } from '@/domain/shop/shop';
 import { asBackupText } from 'testing/generateShop';
 
 import type { App } from './app';

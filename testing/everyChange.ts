@@ -1,5 +1,5 @@
 import { applyChange } from '@/domain/integrity/applyChange';
-import type { Change, Shop } from '@/domain/shop';
+import type { Change, Shop } from '@/domain/shop/shop';
 import type { AppStores } from '@/stores/appStores';
 
 import { generateShop } from './generateShop';

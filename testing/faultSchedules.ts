@@ -1,5 +1,5 @@
-import { saveSettings } from '@/domain/settings';
-import { COLLECTIONS, type Shop } from '@/domain/shop';
+import { saveSettings } from '@/domain/settings/form';
+import { COLLECTIONS, type Shop } from '@/domain/shop/shop';
 import type { KeyValueStore } from '@/storage/keyValueStore';
 import { memoryMarker } from '@/storage/memoryStore';
 import { readShop } from '@/storage/readShop';

@@ -1,6 +1,6 @@
-import { daysAfter } from '@/domain/dates';
 import type { Booking, Customer, Status, StockEntry } from '@/domain/schema/records';
-import { newShop, type Shop } from '@/domain/shop';
+import { newShop, type Shop } from '@/domain/shop/shop';
+import { daysAfter } from '@/domain/values/dates';
 
 import { seededRandom, type Random } from './random';
 

@@ -1,28 +1,28 @@
-import { saveBooking } from '@/domain/bookings/form/save';
+import { customerFormSchema, saveCustomer } from '@/domain/customers/form';
+import { saveBooking } from '@/domain/editor/save';
 import {
   bookingValues,
   itemValues,
   repeatedLines,
   type BookingValues,
-} from '@/domain/bookings/form/values';
+} from '@/domain/editor/values';
 import {
   advanceBooking,
   cancelBooking,
   collectWithBalance,
   undoLastStatus,
-} from '@/domain/bookings/moves';
-import { deletePayment, paymentFormSchema, savePayment } from '@/domain/bookings/payments';
-import { balanceOf } from '@/domain/bookings/pricing';
-import { customerFormSchema, saveCustomer } from '@/domain/customers/form';
-import { daysAfter } from '@/domain/dates';
-import { deleteRecord } from '@/domain/deletion';
+} from '@/domain/flow/moves';
 import { garmentTypeFormSchema, saveGarmentType } from '@/domain/garments/types';
-import { priceEntryFormSchema, savePriceEntry, type PriceList } from '@/domain/priceLists';
+import { deletePayment, paymentFormSchema, savePayment } from '@/domain/money/payments';
+import { balanceOf } from '@/domain/money/pricing';
+import { priceEntryFormSchema, savePriceEntry, type PriceList } from '@/domain/prices/priceLists';
 import { CATEGORIES, ENTRY_TYPES, UNITS, type Booking } from '@/domain/schema/records';
-import { saveSettings, settingsFormSchema } from '@/domain/settings';
-import type { Change, Shop } from '@/domain/shop';
+import { saveSettings, settingsFormSchema } from '@/domain/settings/form';
+import { deleteRecord } from '@/domain/shop/deletion';
+import type { Change, Shop } from '@/domain/shop/shop';
 import { deleteStockEntry, saveStockEntry, stockEntryFormSchema } from '@/domain/stock/entries';
 import { deleteProduct, productFormSchema, saveProduct } from '@/domain/stock/products';
+import { daysAfter } from '@/domain/values/dates';
 
 import type { Random } from './random';
 import { TODAY } from './smallShop';

@@ -1,16 +1,16 @@
-import { saveBooking } from '@/domain/bookings/form/save';
+import { saveCustomer } from '@/domain/customers/form';
+import { saveBooking } from '@/domain/editor/save';
 import {
   bookingValues,
   itemValues,
   type BookingValues,
   type ItemValues,
-} from '@/domain/bookings/form/values';
-import { advanceBooking } from '@/domain/bookings/moves';
-import { saveCustomer } from '@/domain/customers/form';
+} from '@/domain/editor/values';
+import { advanceBooking } from '@/domain/flow/moves';
 import { applyChange } from '@/domain/integrity/applyChange';
-import { savePriceEntry, type PriceEntry, type PriceList } from '@/domain/priceLists';
+import { savePriceEntry, type PriceEntry, type PriceList } from '@/domain/prices/priceLists';
 import type { Booking, Status } from '@/domain/schema/records';
-import { newShop, type Change, type Shop } from '@/domain/shop';
+import { newShop, type Change, type Shop } from '@/domain/shop/shop';
 
 import { seededRandom } from './random';
 

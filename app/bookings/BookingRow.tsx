@@ -6,10 +6,10 @@ import { Column, Row } from '@/components/layout';
 import { StatusPill } from '@/components/Pill';
 import { Caption, Text } from '@/components/Text';
 import { dueSummary, garmentSummary } from '@/domain/bookings/describe';
-import { standingOf } from '@/domain/bookings/pricing';
 import { isOverdue, STATUS_LABELS } from '@/domain/bookings/status';
-import { findRecord } from '@/domain/lookup';
+import { standingOf } from '@/domain/money/pricing';
 import type { Booking } from '@/domain/schema/records';
+import { findRecord } from '@/domain/shop/lookup';
 import { useMoney, useShop, useToday } from '@/hooks/useStores';
 
 import { useRoutes } from '../routes';

@@ -10,8 +10,8 @@ import {
   filterBookings,
   filterInForce,
   searchBookings,
-} from '@/domain/bookings/list';
-import { countOf } from '@/domain/format';
+} from '@/domain/bookings/queries';
+import { countOf } from '@/domain/values/format';
 import { useShop, useToday } from '@/hooks/useStores';
 
 import type { RouteProps } from '../routes';

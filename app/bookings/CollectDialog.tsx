@@ -5,11 +5,11 @@ import { Dialog } from '@/components/Dialog';
 import { Column } from '@/components/layout';
 import { Caption, Text } from '@/components/Text';
 import { garmentAndCount } from '@/domain/bookings/describe';
-import { advanceBooking, collectWithBalance } from '@/domain/bookings/moves';
-import { balanceOf, standingOf } from '@/domain/bookings/pricing';
-import { requireRecord } from '@/domain/lookup';
+import { advanceBooking, collectWithBalance } from '@/domain/flow/moves';
+import { balanceOf, standingOf } from '@/domain/money/pricing';
 import type { Booking } from '@/domain/schema/records';
-import type { Change } from '@/domain/shop';
+import { requireRecord } from '@/domain/shop/lookup';
+import type { Change } from '@/domain/shop/shop';
 import { useApply } from '@/hooks/useApply';
 import { useMoney, useShop } from '@/hooks/useStores';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { cancelBooking } from '@/domain/bookings/moves';
-import { paidOn } from '@/domain/bookings/pricing';
-import { deleteRecord } from '@/domain/deletion';
-import { countOf } from '@/domain/format';
+import { cancelBooking } from '@/domain/flow/moves';
+import { paidOn } from '@/domain/money/pricing';
 import type { Booking } from '@/domain/schema/records';
-import { joinPresent } from '@/domain/text';
+import { deleteRecord } from '@/domain/shop/deletion';
+import { countOf } from '@/domain/values/format';
+import { joinPresent } from '@/domain/values/text';
 import { useMoney } from '@/hooks/useStores';
 
 import { ConfirmChange } from '../shared/ConfirmChange';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Column } from '@/components/layout';
 import { Caption, Text } from '@/components/Text';
-import { formatInstant } from '@/domain/dates';
 import type { Payment } from '@/domain/schema/records';
-import { joinPresent } from '@/domain/text';
+import { formatInstant } from '@/domain/values/dates';
+import { joinPresent } from '@/domain/values/text';
 import { useMoney } from '@/hooks/useStores';
 
 export function PaymentLine({

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Figure } from '@/components/Figure';
 import { Text } from '@/components/Text';
-import type { Standing } from '@/domain/bookings/pricing';
+import type { Standing } from '@/domain/money/pricing';
 import { useMoney } from '@/hooks/useStores';
 import type { Tone } from '@/theme/palette';
 

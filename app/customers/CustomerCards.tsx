@@ -5,10 +5,11 @@ import { Chip } from '@/components/Chip';
 import { BillLine, Figure } from '@/components/Figure';
 import { Row, Rule } from '@/components/layout';
 import { Heading, Label, Text } from '@/components/Text';
-import { accountOf, garmentsMadeFor } from '@/domain/customers/account';
-import { countOf, groupDigits } from '@/domain/format';
+import { garmentsMadeFor } from '@/domain/garments/made';
+import { accountOf } from '@/domain/money/account';
 import type { Customer } from '@/domain/schema/records';
-import { joinPresent } from '@/domain/text';
+import { countOf, groupDigits } from '@/domain/values/format';
+import { joinPresent } from '@/domain/values/text';
 import { reportProblem } from '@/hooks/notify';
 import { useMoney, useShop, useStores } from '@/hooks/useStores';
 

@@ -2,8 +2,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Caption, Heading } from '@/components/Text';
-import { bookingsOfCustomer } from '@/domain/customers/account';
-import { findRecord } from '@/domain/lookup';
+import { bookingsOfCustomer } from '@/domain/bookings/ofCustomer';
+import { findRecord } from '@/domain/shop/lookup';
 import { useShop } from '@/hooks/useStores';
 
 import { BookingList } from '../bookings/BookingList';

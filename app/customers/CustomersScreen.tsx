@@ -7,11 +7,11 @@ import { Row } from '@/components/layout';
 import { RecordList } from '@/components/RecordList';
 import { SearchBox } from '@/components/SearchBox';
 import { Caption, Text } from '@/components/Text';
-import { accountOf } from '@/domain/customers/account';
 import { searchCustomers } from '@/domain/customers/search';
-import { countOf } from '@/domain/format';
+import { accountOf } from '@/domain/money/account';
 import type { Customer } from '@/domain/schema/records';
-import { joinPresent } from '@/domain/text';
+import { countOf } from '@/domain/values/format';
+import { joinPresent } from '@/domain/values/text';
 import { useMoney, useShop } from '@/hooks/useStores';
 
 import { useRoutes, type RouteProps } from '../routes';

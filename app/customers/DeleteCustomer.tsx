@@ -7,10 +7,10 @@ import { Warning } from '@/components/Notice';
 import { Caption, Text } from '@/components/Text';
 import { garmentSummary } from '@/domain/bookings/describe';
 import { isActive, STATUS_LABELS } from '@/domain/bookings/status';
-import { deleteRecord } from '@/domain/deletion';
-import { countOf } from '@/domain/format';
 import type { Booking, Customer } from '@/domain/schema/records';
-import { joinPresent } from '@/domain/text';
+import { deleteRecord } from '@/domain/shop/deletion';
+import { countOf } from '@/domain/values/format';
+import { joinPresent } from '@/domain/values/text';
 import { useMoney, useShop } from '@/hooks/useStores';
 
 import { EndBooking, paymentsInWords, type Ending } from '../bookings/EndBooking';

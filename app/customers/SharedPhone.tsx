@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/layout';
 import { Warning } from '@/components/Notice';
 import { Caption, Text } from '@/components/Text';
 import type { Customer } from '@/domain/schema/records';
-import { joinPresent } from '@/domain/text';
+import { joinPresent } from '@/domain/values/text';
 
 interface ListProps {
   customers: readonly Customer[];

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { TextField } from '@/components/form/TextField';
 import { Caption } from '@/components/Text';
-import { deleteRecord } from '@/domain/deletion';
 import { garmentTypeFormSchema, saveGarmentType } from '@/domain/garments/types';
 import { isInUse } from '@/domain/integrity/usage';
 import type { GarmentType } from '@/domain/schema/records';
+import { deleteRecord } from '@/domain/shop/deletion';
 import { useRecordId, useShop } from '@/hooks/useStores';
 
 import { FormDialog } from '../shared/FormDialog';

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { RecordList } from '@/components/RecordList';
-import { fitsGarment } from '@/domain/bookings/form/lines';
-import { countOf } from '@/domain/format';
+import { fitsGarment } from '@/domain/editor/lines';
 import { piecesInWork, saveGarmentType } from '@/domain/garments/types';
 import type { GarmentType } from '@/domain/schema/records';
+import { countOf } from '@/domain/values/format';
 import { useMoney, useShop } from '@/hooks/useStores';
 
 import { GarmentTypeDialog } from './GarmentTypeDialog';

@@ -6,9 +6,9 @@ import { EmptyState } from '@/components/EmptyState';
 import { UprightRule } from '@/components/layout';
 import { RecordList } from '@/components/RecordList';
 import { SearchBox } from '@/components/SearchBox';
-import { filterInForce } from '@/domain/bookings/list';
-import { countOf } from '@/domain/format';
+import { filterInForce } from '@/domain/bookings/queries';
 import { searchRegister } from '@/domain/garments/register';
+import { countOf } from '@/domain/values/format';
 import { useShop } from '@/hooks/useStores';
 
 import { RegisterRow } from './RegisterRow';

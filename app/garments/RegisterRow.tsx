@@ -7,8 +7,8 @@ import { Caption, Text } from '@/components/Text';
 import { dueSummary, garmentAndCount } from '@/domain/bookings/describe';
 import { isOverdue, STATUS_LABELS } from '@/domain/bookings/status';
 import type { RegisterEntry } from '@/domain/garments/register';
-import { findRecord } from '@/domain/lookup';
-import { joinPresent } from '@/domain/text';
+import { findRecord } from '@/domain/shop/lookup';
+import { joinPresent } from '@/domain/values/text';
 import { useShop, useToday } from '@/hooks/useStores';
 
 import { useRoutes } from '../routes';

@@ -5,7 +5,7 @@ import { EdgeCard } from '@/components/Card';
 import { Row } from '@/components/layout';
 import { Tappable } from '@/components/Tappable';
 import { Label, Text } from '@/components/Text';
-import { FILTER_LABELS, filterBookings, type BookingFilter } from '@/domain/bookings/list';
+import { FILTER_LABELS, filterBookings, type BookingFilter } from '@/domain/bookings/queries';
 import { useShop, useToday } from '@/hooks/useStores';
 import { size, space } from '@/theme/measures';
 import type { Tone } from '@/theme/palette';

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { MenuLink } from '@/components/MenuRow';
 import { Screen } from '@/components/Screen';
 import { Scroller } from '@/components/Scroller';
-import { formatDayWithWeekday } from '@/domain/dates';
+import { formatDayWithWeekday } from '@/domain/values/dates';
 import { useShop, useToday } from '@/hooks/useStores';
 
 import type { RouteProps } from '../routes';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Divided, EdgeCard } from '@/components/Card';
 import { MenuRow } from '@/components/MenuRow';
 import { LowStockPill } from '@/components/Pill';
-import { countOf } from '@/domain/format';
 import { formatStock, lowStockByUrgency } from '@/domain/stock/products';
+import { countOf } from '@/domain/values/format';
 import { useShop } from '@/hooks/useStores';
 
 import { useRoutes } from '../routes';

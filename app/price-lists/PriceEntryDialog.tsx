@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { ChipField } from '@/components/form/ChipField';
 import { TextField } from '@/components/form/TextField';
 import { Caption } from '@/components/Text';
-import { deleteRecord } from '@/domain/deletion';
 import { isInUse } from '@/domain/integrity/usage';
-import { RECORD_NOUNS } from '@/domain/lookup';
 import {
   priceEntryFormSchema,
   priceEntryValues,
   savePriceEntry,
   type PriceEntry,
   type PriceList,
-} from '@/domain/priceLists';
+} from '@/domain/prices/priceLists';
+import { deleteRecord } from '@/domain/shop/deletion';
+import { RECORD_NOUNS } from '@/domain/shop/lookup';
 import { useRecordId, useShop } from '@/hooks/useStores';
 
 import { FormDialog } from '../shared/FormDialog';

@@ -4,8 +4,8 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { RecordList } from '@/components/RecordList';
 import { Tabs } from '@/components/Tabs';
-import { findRecord, RECORD_NOUNS } from '@/domain/lookup';
-import { savePriceEntry, type PriceEntry, type PriceList } from '@/domain/priceLists';
+import { savePriceEntry, type PriceEntry, type PriceList } from '@/domain/prices/priceLists';
+import { findRecord, RECORD_NOUNS } from '@/domain/shop/lookup';
 import { useMoney, useShop } from '@/hooks/useStores';
 
 import { ANY_GARMENT, PriceEntryDialog } from './PriceEntryDialog';

@@ -7,11 +7,11 @@ import { Row, Rule } from '@/components/layout';
 import { LowStockPill } from '@/components/Pill';
 import { RecordList } from '@/components/RecordList';
 import { Caption, Heading, Text } from '@/components/Text';
-import { countOf } from '@/domain/format';
-import { findRecord } from '@/domain/lookup';
 import type { Product, StockEntry } from '@/domain/schema/records';
+import { findRecord } from '@/domain/shop/lookup';
 import { historyOf } from '@/domain/stock/entries';
 import { deleteProduct, formatStock, isLowStock, productKind } from '@/domain/stock/products';
+import { countOf } from '@/domain/values/format';
 import { useShop } from '@/hooks/useStores';
 
 import type { RouteProps } from '../routes';

@@ -8,10 +8,10 @@ import { Row } from '@/components/layout';
 import { LowStockPill } from '@/components/Pill';
 import { RecordList } from '@/components/RecordList';
 import { Caption, Text } from '@/components/Text';
-import { countOf } from '@/domain/format';
 import type { Product } from '@/domain/schema/records';
 import { formatStock, isLowStock, productKind, productsByName } from '@/domain/stock/products';
-import { joinPresent } from '@/domain/text';
+import { countOf } from '@/domain/values/format';
+import { joinPresent } from '@/domain/values/text';
 import { useShop } from '@/hooks/useStores';
 
 import { useRoutes, type RouteProps } from '../routes';

@@ -2,11 +2,11 @@ import { memo, type ReactElement } from 'react';
 
 import { OpenerCard } from '@/components/Card';
 import { BillLine } from '@/components/Figure';
-import { formatDay } from '@/domain/dates';
 import type { Product, StockEntry } from '@/domain/schema/records';
 import { formatStock } from '@/domain/stock/products';
 import type { StockStep } from '@/domain/stock/replay';
-import { joinPresent } from '@/domain/text';
+import { formatDay } from '@/domain/values/dates';
+import { joinPresent } from '@/domain/values/text';
 
 const VERBS = { in: 'In', out: 'Out', adjust: 'Adjusted to' } as const;
 

@@ -5,7 +5,7 @@ import { Dialog } from '@/components/Dialog';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { Text } from '@/components/Text';
 import { TextBox } from '@/components/TextBox';
-import { confirmsErase } from '@/domain/settings';
+import { confirmsErase } from '@/domain/settings/form';
 import { confirmDone } from '@/hooks/notify';
 import { useLongTask } from '@/hooks/useLongTask';
 import { useStores } from '@/hooks/useStores';

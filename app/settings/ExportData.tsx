@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Warning } from '@/components/Notice';
 import { Caption } from '@/components/Text';
 import { isTooLargeToImport } from '@/domain/backup/format';
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/schema/limits';
 import { useLongTask } from '@/hooks/useLongTask';
 import { useStores } from '@/hooks/useStores';
 

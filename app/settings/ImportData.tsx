@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import type { Backup } from '@/domain/backup/read';
-import type { Shop } from '@/domain/shop';
+import type { Shop } from '@/domain/shop/shop';
 import { confirmDone } from '@/hooks/notify';
 import { useLongTask } from '@/hooks/useLongTask';
 import { useStores } from '@/hooks/useStores';

@@ -6,10 +6,10 @@ import { Dialog } from '@/components/Dialog';
 import { Column, Row } from '@/components/layout';
 import { Caption, Label, Text } from '@/components/Text';
 import type { Backup } from '@/domain/backup/read';
-import { formatInstant } from '@/domain/dates';
-import { groupDigits } from '@/domain/format';
-import type { Collection, Shop } from '@/domain/shop';
-import { joinPresent } from '@/domain/text';
+import type { Collection, Shop } from '@/domain/shop/shop';
+import { formatInstant } from '@/domain/values/dates';
+import { groupDigits } from '@/domain/values/format';
+import { joinPresent } from '@/domain/values/text';
 
 const ROWS: [Collection, string][] = [
   ['bookings', 'Bookings'],

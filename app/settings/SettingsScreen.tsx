@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { Scroller } from '@/components/Scroller';
 import { Text } from '@/components/Text';
-import { settingsValues } from '@/domain/settings';
+import { settingsValues } from '@/domain/settings/form';
 import { useShop } from '@/hooks/useStores';
 
 import { EraseData } from './EraseData';

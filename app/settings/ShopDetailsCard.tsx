@@ -7,7 +7,7 @@ import { TextField } from '@/components/form/TextField';
 import { ErrorText } from '@/components/Notice';
 import { Caption } from '@/components/Text';
 import type { Settings } from '@/domain/schema/records';
-import { saveSettings, settingsFormSchema, settingsValues } from '@/domain/settings';
+import { saveSettings, settingsFormSchema, settingsValues } from '@/domain/settings/form';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useZodForm } from '@/hooks/useZodForm';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { OpenerCard } from '@/components/Card';
 import { Caption, Text } from '@/components/Text';
 import { Toggle } from '@/components/Toggle';
-import type { Change } from '@/domain/shop';
-import { joinPresent } from '@/domain/text';
+import type { Change } from '@/domain/shop/shop';
+import { joinPresent } from '@/domain/values/text';
 import { useApply } from '@/hooks/useApply';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmDialog, type Question } from '@/components/ConfirmDialog';
-import type { Change } from '@/domain/shop';
+import type { Change } from '@/domain/shop/shop';
 import { useApply } from '@/hooks/useApply';
 
 export interface GuardedChange extends Question {

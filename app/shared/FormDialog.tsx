@@ -6,8 +6,8 @@ import { Button, ButtonRow } from '@/components/Button';
 import { DiscardDialog } from '@/components/ConfirmDialog';
 import { Dialog } from '@/components/Dialog';
 import { ErrorText } from '@/components/Notice';
-import type { Change } from '@/domain/shop';
-import { capitalised } from '@/domain/text';
+import type { Change } from '@/domain/shop/shop';
+import { capitalised } from '@/domain/values/text';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useZodForm } from '@/hooks/useZodForm';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { joinPresent } from '@/domain/text';
+import { joinPresent } from '@/domain/values/text';
 import { size, space } from '@/theme/measures';
 
 import { Icon, IconTile, type IconName } from './Icon';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { STATUS_LABELS, type TimelineStep } from '@/domain/bookings/status';
-import { formatInstant } from '@/domain/dates';
+import { formatInstant } from '@/domain/values/dates';
 import { corner, space } from '@/theme/measures';
 import { palette } from '@/theme/palette';
 

@@ -1,6 +1,6 @@
 import Toast from 'react-native-toast-message';
 
-import { Refusal } from '@/domain/refusal';
+import { Refusal } from '@/domain/shop/refusal';
 
 export function confirmDone(message: string): void {
   Toast.show({ type: 'success', text1: message, visibilityTime: 2_500 });

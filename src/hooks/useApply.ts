@@ -1,4 +1,4 @@
-import type { Change } from '@/domain/shop';
+import type { Change } from '@/domain/shop/shop';
 
 import { confirmDone, messageOf, reportProblem } from './notify';
 import { useStores } from './useStores';

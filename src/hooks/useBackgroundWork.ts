@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { warmIndexes } from '@/domain/warmIndexes';
+import { warmIndexes } from '@/domain/indexes/warmIndexes';
 
 import { useShop, useStores } from './useStores';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { OnProgress } from '@/domain/progress';
+import type { OnProgress } from '@/domain/shop/progress';
 
 import { messageOf } from './notify';
 

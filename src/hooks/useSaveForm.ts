@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { Refusal } from '@/domain/refusal';
-import type { Change } from '@/domain/shop';
+import { Refusal } from '@/domain/shop/refusal';
+import type { Change } from '@/domain/shop/shop';
 
 import { confirmDone, messageOf } from './notify';
 import { useStores } from './useStores';

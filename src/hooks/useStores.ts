@@ -1,9 +1,9 @@
 import { createContext, useContext, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { Day } from '@/domain/dates';
-import { formatMoney } from '@/domain/format';
-import type { Shop } from '@/domain/shop';
+import type { Shop } from '@/domain/shop/shop';
+import type { Day } from '@/domain/values/dates';
+import { formatMoney } from '@/domain/values/format';
 import type { AppStores } from '@/stores/appStores';
 
 export const StoresContext = createContext<AppStores | undefined>(undefined);

@@ -1,4 +1,4 @@
-import { Refusal } from '@/domain/refusal';
+import { Refusal } from '@/domain/shop/refusal';
 
 export class SaveFailure extends Refusal {
   constructor(override readonly cause: unknown) {

@@ -1,4 +1,4 @@
-import { COLLECTIONS, type Collections, type Shop } from '@/domain/shop';
+import { COLLECTIONS, type Collections, type Shop } from '@/domain/shop/shop';
 
 import { UnusableStore } from './errors';
 import type { KeyValueStore } from './keyValueStore';

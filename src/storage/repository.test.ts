@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { saveBooking } from '@/domain/bookings/form/save';
-import { savePayment } from '@/domain/bookings/payments';
+import { saveBooking } from '@/domain/editor/save';
+import { savePayment } from '@/domain/money/payments';
 import { generateShop } from 'testing/generateShop';
 import { androidStore, bytesOn, copyOfDisk, Run } from 'testing/phoneStores';
 import { SmallShop, TODAY } from 'testing/smallShop';

@@ -1,5 +1,5 @@
-import type { OnProgress } from '@/domain/progress';
-import { newShop, type Shop } from '@/domain/shop';
+import type { OnProgress } from '@/domain/shop/progress';
+import { newShop, type Shop } from '@/domain/shop/shop';
 
 import { bestEffort } from './bestEffort';
 import { SaveFailure, UnusableStore } from './errors';

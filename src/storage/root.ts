@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { settingsSchema } from '@/domain/schema/records';
-import { COLLECTIONS } from '@/domain/shop';
+import { COLLECTIONS } from '@/domain/shop/shop';
 
 import { UnusableStore } from './errors';
 

@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { createFormControl } from 'react-hook-form';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { estimateOf, type Estimate } from '@/domain/bookings/form/estimate';
-import { bookingFormSchema } from '@/domain/bookings/form/problems';
-import { CUSTOMISATIONS, type BookingValues } from '@/domain/bookings/form/values';
+import { estimateOf, type Estimate } from '@/domain/editor/estimate';
+import { bookingFormSchema } from '@/domain/editor/problems';
+import { CUSTOMISATIONS, type BookingValues } from '@/domain/editor/values';
 
 import type { AppStores } from './appStores';
 

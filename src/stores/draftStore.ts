@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { bookingValuesSchema, type BookingValues } from '@/domain/bookings/form/values';
-import { findRecord } from '@/domain/lookup';
-import type { Shop } from '@/domain/shop';
+import { bookingValuesSchema, type BookingValues } from '@/domain/editor/values';
+import { findRecord } from '@/domain/shop/lookup';
+import type { Shop } from '@/domain/shop/shop';
 import { bestEffort } from '@/storage/bestEffort';
 import type { Repository } from '@/storage/repository';
 

@@ -1,4 +1,4 @@
-import { saveBooking } from '@/domain/bookings/form/save';
+import { saveBooking } from '@/domain/editor/save';
 import { memoryMarker, memoryStore } from '@/storage/memoryStore';
 import { SmallShop } from 'testing/smallShop';
 import { settle, TestDevice } from 'testing/testDevice';

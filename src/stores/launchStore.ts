@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Shop } from '@/domain/shop';
+import type { Shop } from '@/domain/shop/shop';
 import { SaveFailure, UnusableStore, type StoreProblem } from '@/storage/errors';
 import type { Repository } from '@/storage/repository';
 

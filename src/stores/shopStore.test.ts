@@ -1,5 +1,5 @@
-import { saveBooking } from '@/domain/bookings/form/save';
-import { advanceBooking } from '@/domain/bookings/moves';
+import { saveBooking } from '@/domain/editor/save';
+import { advanceBooking } from '@/domain/flow/moves';
 import { SmallShop } from 'testing/smallShop';
 import { settle, TestDevice } from 'testing/testDevice';
 

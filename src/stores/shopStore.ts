@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { dayOf, type Day } from '@/domain/dates';
 import { applyChange } from '@/domain/integrity/applyChange';
-import type { OnProgress } from '@/domain/progress';
-import { newShop, type Change, type Shop } from '@/domain/shop';
+import type { OnProgress } from '@/domain/shop/progress';
+import { newShop, type Change, type Shop } from '@/domain/shop/shop';
+import { dayOf, type Day } from '@/domain/values/dates';
 import type { Repository } from '@/storage/repository';
 
 import type { Enqueue } from './queue';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { Refusal } from '@/domain/refusal';
-import type { Shop } from '@/domain/shop';
+import { Refusal } from '@/domain/shop/refusal';
+import type { Shop } from '@/domain/shop/shop';
 import { seededRandom } from 'testing/random';
 import { ACTIONS } from 'testing/randomAction';
 import { noProgress, TestDevice } from 'testing/testDevice';

@@ -2,9 +2,9 @@ import { backupFileName } from '@/domain/backup/format';
 import { readBackup, type Backup } from '@/domain/backup/read';
 import { textOf } from '@/domain/backup/text';
 import { writeBackup } from '@/domain/backup/write';
-import { dayOf } from '@/domain/dates';
-import type { OnProgress } from '@/domain/progress';
-import { newShop, type Shop } from '@/domain/shop';
+import type { OnProgress } from '@/domain/shop/progress';
+import { newShop, type Shop } from '@/domain/shop/shop';
+import { dayOf } from '@/domain/values/dates';
 import { bestEffort } from '@/storage/bestEffort';
 import type { Repository } from '@/storage/repository';
 

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Card, Divided } from '@/components/Card';
 import { BillLine, Figure } from '@/components/Figure';
 import { Column } from '@/components/layout';
-import { lineAmount, paidOn, standingOf } from '@/domain/bookings/pricing';
-import { requireRecord } from '@/domain/lookup';
+import { lineAmount, paidOn, standingOf } from '@/domain/money/pricing';
 import type { Booking } from '@/domain/schema/records';
+import { requireRecord } from '@/domain/shop/lookup';
 import { useMoney, useShop } from '@/hooks/useStores';
 
 import { StandingFigure } from '../StandingFigure';

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 
 import { Button, ButtonRow } from '@/components/Button';
 import { Scroller } from '@/components/Scroller';
-import { takesPayments } from '@/domain/bookings/payments';
 import { isActive } from '@/domain/bookings/status';
-import { findRecord } from '@/domain/lookup';
+import { takesPayments } from '@/domain/money/payments';
 import type { Payment } from '@/domain/schema/records';
+import { findRecord } from '@/domain/shop/lookup';
 import { useShop } from '@/hooks/useStores';
 
 import type { RouteProps } from '../../routes';

@@ -11,9 +11,9 @@ import {
   instructionsFor,
   pieceCount,
 } from '@/domain/bookings/describe';
-import { countOf, formatMeasure } from '@/domain/format';
 import type { Booking } from '@/domain/schema/records';
-import { joinPresent } from '@/domain/text';
+import { countOf, formatMeasure } from '@/domain/values/format';
+import { joinPresent } from '@/domain/values/text';
 import { useShop } from '@/hooks/useStores';
 
 import { useRoutes } from '../../routes';

@@ -7,10 +7,10 @@ import { MenuRow } from '@/components/MenuRow';
 import { Pill, StatusPill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { isOverdue } from '@/domain/bookings/status';
-import { formatDayWithWeekday, formatTime } from '@/domain/dates';
-import { requireRecord } from '@/domain/lookup';
 import type { Booking } from '@/domain/schema/records';
-import { joinPresent } from '@/domain/text';
+import { requireRecord } from '@/domain/shop/lookup';
+import { formatDayWithWeekday, formatTime } from '@/domain/values/dates';
+import { joinPresent } from '@/domain/values/text';
 import { useShop, useToday } from '@/hooks/useStores';
 import { space } from '@/theme/measures';
 

@@ -10,10 +10,10 @@ import {
   paymentValues,
   savePayment,
   standingWith,
-} from '@/domain/bookings/payments';
-import { balanceOf } from '@/domain/bookings/pricing';
-import { moneyAsTyped } from '@/domain/format';
+} from '@/domain/money/payments';
+import { balanceOf } from '@/domain/money/pricing';
 import type { Booking, Payment } from '@/domain/schema/records';
+import { moneyAsTyped } from '@/domain/values/format';
 import { useMoney, useRecordId } from '@/hooks/useStores';
 
 import { FormDialog } from '../../shared/FormDialog';

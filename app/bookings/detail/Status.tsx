@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Timeline } from '@/components/Timeline';
-import { advanceBooking, undoLastStatus } from '@/domain/bookings/moves';
-import { balanceOf } from '@/domain/bookings/pricing';
 import { nextStatus, STATUS_LABELS, timelineOf, undoTarget } from '@/domain/bookings/status';
+import { advanceBooking, undoLastStatus } from '@/domain/flow/moves';
+import { balanceOf } from '@/domain/money/pricing';
 import type { Booking } from '@/domain/schema/records';
-import { joinPresent } from '@/domain/text';
+import { joinPresent } from '@/domain/values/text';
 import { useApply } from '@/hooks/useApply';
 
 import { CollectDialog } from '../CollectDialog';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Button, ButtonRow } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { estimateOf } from '@/domain/bookings/form/estimate';
-import type { BookingValues } from '@/domain/bookings/form/values';
-import { countOf } from '@/domain/format';
-import { findRecord } from '@/domain/lookup';
-import { joinPresent } from '@/domain/text';
+import { estimateOf } from '@/domain/editor/estimate';
+import type { BookingValues } from '@/domain/editor/values';
+import { findRecord } from '@/domain/shop/lookup';
+import { countOf } from '@/domain/values/format';
+import { joinPresent } from '@/domain/values/text';
 import { useMoney, useShop, useStores } from '@/hooks/useStores';
 
 export function DraftSummary({ draft }: { draft: BookingValues }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { bookingValues } from '@/domain/bookings/form/values';
-import { findRecord } from '@/domain/lookup';
+import { bookingValues } from '@/domain/editor/values';
+import { findRecord } from '@/domain/shop/lookup';
 import { useStores } from '@/hooks/useStores';
 
 import { BookingEditor } from './BookingEditor';

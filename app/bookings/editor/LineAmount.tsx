@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Column } from '@/components/layout';
 import { Warning } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import type { BookingLines } from '@/domain/bookings/form/values';
-import { lineAmount } from '@/domain/bookings/pricing';
+import type { BookingLines } from '@/domain/editor/values';
+import { lineAmount } from '@/domain/money/pricing';
 import { useMoney } from '@/hooks/useStores';
 
 import { useEditorState } from './editorContext';

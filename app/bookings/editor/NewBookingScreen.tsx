@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { Dialog } from '@/components/Dialog';
-import { bookingValues, repeatedLines } from '@/domain/bookings/form/values';
-import { findRecord } from '@/domain/lookup';
+import { bookingValues, repeatedLines } from '@/domain/editor/values';
+import { findRecord } from '@/domain/shop/lookup';
 import { useStores } from '@/hooks/useStores';
 import type { EditorOpening } from '@/stores/bookingEditorStore';
 

@@ -4,7 +4,7 @@ import { Card, Inset } from '@/components/Card';
 import { TextField } from '@/components/form/TextField';
 import { Warning } from '@/components/Notice';
 import { Caption, Label } from '@/components/Text';
-import { takesPayments } from '@/domain/bookings/payments';
+import { takesPayments } from '@/domain/money/payments';
 import { useMoney } from '@/hooks/useStores';
 
 import { PaymentLine } from '../PaymentLine';

@@ -5,7 +5,7 @@ import { StepperField } from '@/components/form/StepperField';
 import { useField } from '@/components/form/useField';
 import { Column } from '@/components/layout';
 import { ErrorText } from '@/components/Notice';
-import { findRecord } from '@/domain/lookup';
+import { findRecord } from '@/domain/shop/lookup';
 import { useShop } from '@/hooks/useStores';
 
 import { useEditor, useEditorState } from './editorContext';

@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/layout';
 import { Warning } from '@/components/Notice';
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/schema/limits';
 import { useMoney, useShop } from '@/hooks/useStores';
 
 import { useSavedBooking } from './editorContext';

@@ -2,8 +2,8 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { findRecord } from '@/domain/lookup';
 import type { Booking } from '@/domain/schema/records';
+import { findRecord } from '@/domain/shop/lookup';
 import { useShop } from '@/hooks/useStores';
 import type { BookingEditorState, BookingEditorStore } from '@/stores/bookingEditorStore';
 

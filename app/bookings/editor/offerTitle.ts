@@ -1,4 +1,4 @@
-import { joinPresent } from '@/domain/text';
+import { joinPresent } from '@/domain/values/text';
 
 /** A chip's words: "Shirt basic · ₹400 · inactive". */
 export function offerTitle(

@@ -9,7 +9,7 @@ import {
   type BookingLines,
   type ItemValues,
   type ServiceValues,
-} from '@/domain/bookings/form/values';
+} from '@/domain/editor/values';
 import type { Booking } from '@/domain/schema/records';
 import { useStores } from '@/hooks/useStores';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { capitalised } from '@/domain/text';
+import { capitalised } from '@/domain/values/text';
 
 import { Chip } from '../Chip';
 import type { Option } from '../FilterChips';

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
-import { dayOf, formatDayWithWeekday, formatTime, momentOf, timeOf } from '@/domain/dates';
+import { dayOf, formatDayWithWeekday, formatTime, momentOf, timeOf } from '@/domain/values/dates';
 import { palette } from '@/theme/palette';
 
 import { Icon } from '../Icon';

@@ -9,7 +9,7 @@ import {
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { steppedQuantity } from '@/domain/bookings/form/fields';
+import { steppedQuantity } from '@/domain/editor/fields';
 import { size, space } from '@/theme/measures';
 
 import { IconButton } from '../Button';

@@ -1,7 +1,7 @@
-import { RECORD_NOUNS } from '../lookup';
-import { Refusal } from '../refusal';
-import { COLLECTIONS, type Collection } from '../shop';
 import { BACKUP_VERSION } from './format';
+import { RECORD_NOUNS } from '../shop/lookup';
+import { Refusal } from '../shop/refusal';
+import { COLLECTIONS, type Collection } from '../shop/shop';
 
 /** A file with the outline of a backup, whose records have yet to be checked. */
 export type Envelope = Record<Collection, unknown[]> & { settings: unknown; exportedAt: unknown };

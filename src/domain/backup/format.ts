@@ -1,6 +1,6 @@
-import type { Day } from '../dates';
-import { LIMITS } from '../limits';
-import { Refusal } from '../refusal';
+import { LIMITS } from '../schema/limits';
+import { Refusal } from '../shop/refusal';
+import type { Day } from '../values/dates';
 
 export const BACKUP_VERSION = 1;
 

@@ -1,15 +1,21 @@
-import { formatDay } from '../dates';
-import { checkAgainst, checkRecord } from '../integrity/recordCheck';
-import { LIMITS } from '../limits';
-import { RECORD_NOUNS } from '../lookup';
-import type { OnProgress } from '../progress';
-import { Refusal } from '../refusal';
-import { instant } from '../schema/fields';
-import { settingsSchema, type Booking, type Product, type StockEntry } from '../schema/records';
-import { COLLECTIONS, recordCount, type Collection, type Collections, type Shop } from '../shop';
-import { firstShortfall, levelAfter, replay } from '../stock/replay';
-import { capitalised } from '../text';
 import { openEnvelope } from './envelope';
+import { checkAgainst, checkRecord } from '../integrity/recordCheck';
+import { instant } from '../schema/fields';
+import { LIMITS } from '../schema/limits';
+import { settingsSchema, type Booking, type Product, type StockEntry } from '../schema/records';
+import { RECORD_NOUNS } from '../shop/lookup';
+import type { OnProgress } from '../shop/progress';
+import { Refusal } from '../shop/refusal';
+import {
+  COLLECTIONS,
+  recordCount,
+  type Collection,
+  type Collections,
+  type Shop,
+} from '../shop/shop';
+import { firstShortfall, levelAfter, replay } from '../stock/replay';
+import { formatDay } from '../values/dates';
+import { capitalised } from '../values/text';
 
 export interface Backup {
   shop: Shop;

@@ -1,6 +1,6 @@
-import type { OnProgress } from '../progress';
-import { Refusal } from '../refusal';
 import { refuseOversizedBackup } from './format';
+import type { OnProgress } from '../shop/progress';
+import { Refusal } from '../shop/refusal';
 
 /** Android reads a whole file as text on its Java heap, which a large backup would overflow. */
 const BYTES_PER_PIECE = 512 * 1024;

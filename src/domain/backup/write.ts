@@ -1,6 +1,6 @@
-import type { OnProgress } from '../progress';
-import { COLLECTIONS, recordCount, type Shop } from '../shop';
 import { BACKUP_VERSION } from './format';
+import type { OnProgress } from '../shop/progress';
+import { COLLECTIONS, recordCount, type Shop } from '../shop/shop';
 
 const RECORDS_PER_PIECE = 200;
 

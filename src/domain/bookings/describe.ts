@@ -1,11 +1,11 @@
-import { formatDay, formatTime, type Day } from '../dates';
-import { formatMeasure } from '../format';
-import { requireRecord } from '../lookup';
-import type { Booking, BookingItem } from '../schema/records';
-import type { Shop } from '../shop';
-import { joinPresent } from '../text';
-import { fromThousandths, toThousandths } from '../typedNumber';
 import { isDueToday, isOverdue } from './status';
+import type { Booking, BookingItem } from '../schema/records';
+import { requireRecord } from '../shop/lookup';
+import type { Shop } from '../shop/shop';
+import { formatDay, formatTime, type Day } from '../values/dates';
+import { formatMeasure } from '../values/format';
+import { joinPresent } from '../values/text';
+import { fromThousandths, toThousandths } from '../values/typedNumber';
 
 export function garmentAndCount(shop: Shop, item: BookingItem): string {
   return `${requireRecord(shop, 'garmentTypes', item.garmentTypeId).name} × ${item.quantity}`;

@@ -1,5 +1,5 @@
-import type { Day } from '../dates';
 import type { Booking, Status } from '../schema/records';
+import type { Day } from '../values/dates';
 
 export const STATUS_LABELS: Record<Status, string> = {
   Booked: 'Booked',

@@ -1,7 +1,7 @@
-import { withRecord } from '../lists/edit';
-import { requireRecord } from '../lookup';
+import { withRecord } from '../arrays/edit';
 import type { Booking } from '../schema/records';
-import type { Change, ChangeContext } from '../shop';
+import { requireRecord } from '../shop/lookup';
+import type { Change, ChangeContext } from '../shop/shop';
 
 /** Changes the latest copy of one booking. Handing the same booking back changes nothing. */
 export function updateBooking(

@@ -1,10 +1,12 @@
 import { SmallShop } from 'testing/smallShop';
 
-import { cancelBooking } from '../bookings/moves';
-import { deleteRecord } from '../deletion';
-import { accountOf, garmentsMadeFor, lastBookingOf } from './account';
 import { customerFormSchema } from './form';
 import { customersSharingPhone, searchCustomers } from './search';
+import { lastBookingOf } from '../bookings/ofCustomer';
+import { cancelBooking } from '../flow/moves';
+import { garmentsMadeFor } from '../garments/made';
+import { accountOf } from '../money/account';
+import { deleteRecord } from '../shop/deletion';
 
 const WAYS_TO_WRITE = [
   '+91 90000-54321',

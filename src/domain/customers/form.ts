@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { withRecord } from '../lists/edit';
-import { findRecord } from '../lookup';
+import { withRecord } from '../arrays/edit';
 import { customerSchema, type Customer } from '../schema/records';
 import { typedOptional } from '../schema/typed';
-import type { Change } from '../shop';
+import { findRecord } from '../shop/lookup';
+import type { Change } from '../shop/shop';
 
 export const customerFormSchema = z.object({
   id: z.string(),

@@ -1,10 +1,10 @@
-import { liveIndex } from '../lists/liveIndex';
-import { positionIn } from '../lists/sorted';
-import { findRecord } from '../lookup';
-import { cleanPhone, looksLikePhone, phoneKey, phoneMatcher } from '../phone';
+import { positionIn } from '../arrays/sorted';
+import { liveIndex } from '../indexes/liveIndex';
 import type { Customer } from '../schema/records';
-import type { Shop } from '../shop';
-import { fold } from '../text';
+import { findRecord } from '../shop/lookup';
+import type { Shop } from '../shop/shop';
+import { cleanPhone, looksLikePhone, phoneKey, phoneMatcher } from '../values/phone';
+import { fold } from '../values/text';
 
 interface Listing {
   customer: Customer;

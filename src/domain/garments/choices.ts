@@ -1,6 +1,6 @@
-import { liveIndex, type LiveIndex } from '../lists/liveIndex';
+import { liveIndex, type LiveIndex } from '../indexes/liveIndex';
 import type { Booking } from '../schema/records';
-import { fold } from '../text';
+import { fold } from '../values/text';
 
 /** The fields of an item whose text comes up again and again. */
 export type ChoiceField = 'fabric' | 'design' | 'collar' | 'cuff';

@@ -2,12 +2,12 @@ import { generateShop } from 'testing/generateShop';
 import { seededRandom } from 'testing/random';
 import { SmallShop, TODAY } from 'testing/smallShop';
 
-import { isActive } from '../bookings/status';
-import { deleteRecord } from '../deletion';
 import { searchRegister, type RegisterView } from './register';
 import { suggestionsFor } from './suggestions';
 import { piecesInWork, saveGarmentType } from './types';
+import { isActive } from '../bookings/status';
 import { STATUSES, type Booking } from '../schema/records';
+import { deleteRecord } from '../shop/deletion';
 
 let small: SmallShop;
 let ravi: string;

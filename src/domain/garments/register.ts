@@ -1,10 +1,10 @@
-import { activeBookings } from '../bookings/list';
+import { positionIn } from '../arrays/sorted';
+import { activeBookings } from '../bookings/queries';
 import { matchingCustomerIds, searchTerms } from '../customers/search';
-import { liveIndex, type LiveIndex } from '../lists/liveIndex';
-import { positionIn } from '../lists/sorted';
+import { liveIndex, type LiveIndex } from '../indexes/liveIndex';
 import type { Booking, BookingItem } from '../schema/records';
-import type { Shop } from '../shop';
-import { fold } from '../text';
+import type { Shop } from '../shop/shop';
+import { fold } from '../values/text';
 
 export interface RegisterEntry {
   id: string;

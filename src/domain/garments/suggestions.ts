@@ -1,8 +1,8 @@
-import { bookingsOfCustomer } from '../customers/account';
-import { rememberEach } from '../lists/remember';
-import type { Shop } from '../shop';
-import { fold } from '../text';
 import { choiceIndex, usualSpelling, type Choice, type ChoiceField } from './choices';
+import { rememberEach } from '../arrays/remember';
+import { bookingsOfCustomer } from '../bookings/ofCustomer';
+import type { Shop } from '../shop/shop';
+import { fold } from '../values/text';
 
 const MOST_SUGGESTIONS = 8;
 

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { activeBookings } from '../bookings/list';
-import { withRecord } from '../lists/edit';
-import { findRecord } from '../lookup';
-import { Refusal } from '../refusal';
+import { withRecord } from '../arrays/edit';
+import { activeBookings } from '../bookings/queries';
 import { garmentTypeSchema, type GarmentType } from '../schema/records';
-import type { Change, Shop } from '../shop';
-import { fold } from '../text';
+import { findRecord } from '../shop/lookup';
+import { Refusal } from '../shop/refusal';
+import type { Change, Shop } from '../shop/shop';
+import { fold } from '../values/text';
 
 export const garmentTypeFormSchema = garmentTypeSchema.extend({ id: z.string() });
 

@@ -1,10 +1,10 @@
-import { difference } from '../lists/difference';
-import { findRecord, RECORD_NOUNS } from '../lookup';
-import { Refusal } from '../refusal';
-import { settingsSchema } from '../schema/records';
-import { COLLECTIONS, type Change, type ChangeContext, type Shop } from '../shop';
 import { checkAgainst, checkRecord, type Checked } from './recordCheck';
 import { isInUse } from './usage';
+import { difference } from '../arrays/difference';
+import { settingsSchema } from '../schema/records';
+import { findRecord, RECORD_NOUNS } from '../shop/lookup';
+import { Refusal } from '../shop/refusal';
+import { COLLECTIONS, type Change, type ChangeContext, type Shop } from '../shop/shop';
 
 function refuseIfUnsound(checked: Checked<unknown>): void {
   if ('problem' in checked) throw new Refusal(checked.problem);

@@ -1,9 +1,9 @@
 import type { z } from 'zod';
 
-import { totalOf } from '../bookings/pricing';
-import { findRecord } from '../lookup';
+import { totalOf } from '../money/pricing';
 import * as records from '../schema/records';
-import type { Collection, Collections, RecordOf } from '../shop';
+import { findRecord } from '../shop/lookup';
+import type { Collection, Collections, RecordOf } from '../shop/shop';
 import { entryQuantityProblem } from '../stock/replay';
 
 // What makes one record sound. Import and every save ask the same questions, so whatever is saved

@@ -1,5 +1,5 @@
-import { bookingsOfCustomer } from '../customers/account';
-import type { Collection, Shop } from '../shop';
+import { bookingsOfCustomer } from '../bookings/ofCustomer';
+import type { Collection, Shop } from '../shop/shop';
 
 /** Whether any other record refers to this one, which then cannot be deleted. */
 export function isInUse(shop: Shop, collection: Collection, id: string): boolean {

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { formatMoney, groupDigits } from '../format';
-import { LIMITS } from '../limits';
-import { cleanPhone } from '../phone';
-import { fromThousandths, toThousandths } from '../typedNumber';
+import { LIMITS } from './limits';
+import { formatMoney, groupDigits } from '../values/format';
+import { cleanPhone } from '../values/phone';
+import { fromThousandths, toThousandths } from '../values/typedNumber';
 
 // The rules for single fields. Forms and import both use them, so each message names its field.
 

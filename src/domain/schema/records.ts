@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { LIMITS } from '../limits';
 import * as field from './fields';
+import { LIMITS } from './limits';
 
 export const STATUSES = ['Booked', 'InProgress', 'Ready', 'Collected', 'Cancelled'] as const;
 export const CATEGORIES = ['fabric', 'button', 'thread', 'accessory', 'other'] as const;

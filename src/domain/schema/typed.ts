@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { readMeasure, readMoney, type Reading } from '../typedNumber';
+import { readMeasure, readMoney, type Reading } from '../values/typedNumber';
 
 // Forms hold text. These read it as a number and hand it to the rule that import also uses.
 

@@ -1,13 +1,5 @@
 import type { z } from 'zod';
 
-import { formatDay, type Day } from '../dates';
-import { formatMeasure } from '../format';
-import { withoutRecord, withRecord } from '../lists/edit';
-import { findRecord, requireRecord } from '../lookup';
-import { Refusal } from '../refusal';
-import { stockEntrySchema, type StockEntry } from '../schema/records';
-import { typedMeasure, typedOptional } from '../schema/typed';
-import type { Change, Shop } from '../shop';
 import {
   availableFor,
   entryQuantityProblem,
@@ -16,6 +8,14 @@ import {
   replay,
   type StockStep,
 } from './replay';
+import { withoutRecord, withRecord } from '../arrays/edit';
+import { stockEntrySchema, type StockEntry } from '../schema/records';
+import { typedMeasure, typedOptional } from '../schema/typed';
+import { findRecord, requireRecord } from '../shop/lookup';
+import { Refusal } from '../shop/refusal';
+import type { Change, Shop } from '../shop/shop';
+import { formatDay, type Day } from '../values/dates';
+import { formatMeasure } from '../values/format';
 
 export const stockEntryFormSchema = stockEntrySchema.extend({
   quantity: typedMeasure('Quantity', stockEntrySchema.shape.quantity),

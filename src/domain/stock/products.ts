@@ -1,13 +1,13 @@
 import type { z } from 'zod';
 
-import { formatMeasure } from '../format';
-import { withoutRecord, withRecord } from '../lists/edit';
-import { rememberEach } from '../lists/remember';
-import { findRecord } from '../lookup';
+import { withoutRecord, withRecord } from '../arrays/edit';
+import { rememberEach } from '../arrays/remember';
 import { productSchema, type Product, type Settings } from '../schema/records';
 import { typedMeasure, typedOptional } from '../schema/typed';
-import type { Change } from '../shop';
-import { capitalised, compareText, fold } from '../text';
+import { findRecord } from '../shop/lookup';
+import type { Change } from '../shop/shop';
+import { formatMeasure } from '../values/format';
+import { capitalised, compareText, fold } from '../values/text';
 
 export const productFormSchema = productSchema.omit({ onHand: true }).extend({
   reorderLevel: typedMeasure('Reorder level', productSchema.shape.reorderLevel),

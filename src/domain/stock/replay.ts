@@ -1,6 +1,6 @@
 import type { StockEntry } from '../schema/records';
-import { compareText } from '../text';
-import { fromThousandths, toThousandths } from '../typedNumber';
+import { compareText } from '../values/text';
+import { fromThousandths, toThousandths } from '../values/typedNumber';
 
 export interface StockStep {
   entry: StockEntry;

@@ -6,10 +6,11 @@ import { Column, Row } from '@/components/layout';
 import { Warning } from '@/components/Notice';
 import { Caption, Text } from '@/components/Text';
 import { garmentSummary } from '@/domain/bookings/describe';
-import { accountOf, lastBookingOf } from '@/domain/customers/account';
-import { dayOfInstant, formatDay } from '@/domain/dates';
+import { lastBookingOf } from '@/domain/bookings/ofCustomer';
+import { accountOf } from '@/domain/money/account';
 import type { Booking, Customer } from '@/domain/schema/records';
-import { joinPresent } from '@/domain/text';
+import { dayOfInstant, formatDay } from '@/domain/values/dates';
+import { joinPresent } from '@/domain/values/text';
 import { useMoney, useShop } from '@/hooks/useStores';
 
 import { useEditor } from '../editorContext';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Card } from '@/components/Card';
-import { findRecord } from '@/domain/lookup';
 import type { Booking } from '@/domain/schema/records';
+import { findRecord } from '@/domain/shop/lookup';
 import { useShop } from '@/hooks/useStores';
 
 import { useEditor } from '../editorContext';

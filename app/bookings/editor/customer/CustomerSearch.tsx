@@ -8,10 +8,10 @@ import { useField } from '@/components/form/useField';
 import { MenuRow } from '@/components/MenuRow';
 import { Caption } from '@/components/Text';
 import { TextBox } from '@/components/TextBox';
-import { afterCustomerQuery } from '@/domain/bookings/form/customerEntry';
 import { searchCustomers } from '@/domain/customers/search';
-import { groupDigits } from '@/domain/format';
-import { joinPresent } from '@/domain/text';
+import { afterCustomerQuery } from '@/domain/editor/customerEntry';
+import { groupDigits } from '@/domain/values/format';
+import { joinPresent } from '@/domain/values/text';
 import { useShop } from '@/hooks/useStores';
 
 import { useEditor } from '../editorContext';

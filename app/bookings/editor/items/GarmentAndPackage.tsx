@@ -3,11 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { Chip } from '@/components/Chip';
 import { ChipField } from '@/components/form/ChipField';
-import {
-  garmentChoices,
-  packageAfterGarmentChange,
-  packageChoices,
-} from '@/domain/bookings/form/lines';
+import { garmentChoices, packageAfterGarmentChange, packageChoices } from '@/domain/editor/lines';
 import { useMoney, useShop } from '@/hooks/useStores';
 
 import { GarmentTypeDialog } from '../../../garments/GarmentTypeDialog';

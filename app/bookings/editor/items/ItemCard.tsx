@@ -7,8 +7,8 @@ import { Disclosure } from '@/components/Disclosure';
 import { StepperField } from '@/components/form/StepperField';
 import { useScrolling } from '@/components/Scroller';
 import { Caption, Text } from '@/components/Text';
-import { findRecord } from '@/domain/lookup';
-import { joinPresent } from '@/domain/text';
+import { findRecord } from '@/domain/shop/lookup';
+import { joinPresent } from '@/domain/values/text';
 import { useShop } from '@/hooks/useStores';
 
 import { useEditor, useEditorState } from '../editorContext';

@@ -5,7 +5,7 @@ import { Inset } from '@/components/Card';
 import { Column, Row } from '@/components/layout';
 import { Warning } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/schema/limits';
 
 import type { Lines, Undo } from '../useLines';
 import { ItemCard } from './ItemCard';

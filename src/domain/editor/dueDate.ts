@@ -1,5 +1,5 @@
-import { dayOfInstant, formatDay, formatDayWithWeekday, type Day } from '../../dates';
-import { bookingSchema, type Booking } from '../../schema/records';
+import { bookingSchema, type Booking } from '../schema/records';
+import { dayOfInstant, formatDay, formatDayWithWeekday, type Day } from '../values/dates';
 
 /** A browser's date field passes through days such as year 2 while one is being typed. */
 function isReadable(dueDate: string): boolean {

@@ -2,11 +2,11 @@ import * as fc from 'fast-check';
 
 import { SmallShop } from 'testing/smallShop';
 
-import { Refusal } from '../refusal';
 import { advanceBooking, cancelBooking, collectWithBalance, undoLastStatus } from './moves';
-import { standingOf } from './pricing';
-import { timelineOf, undoTarget } from './status';
+import { timelineOf, undoTarget } from '../bookings/status';
+import { standingOf } from '../money/pricing';
 import { STATUSES, type Status } from '../schema/records';
+import { Refusal } from '../shop/refusal';
 
 test('undo appends, and cannot follow an undo', () => {
   const small = new SmallShop();

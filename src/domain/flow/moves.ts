@@ -1,10 +1,10 @@
-import { Refusal } from '../refusal';
+import { isActive, nextStatus, undoTarget } from '../bookings/status';
+import { updateBooking } from '../bookings/update';
+import { withPayment } from '../money/payments';
+import { balanceOf } from '../money/pricing';
 import type { Booking, Status } from '../schema/records';
-import type { Change } from '../shop';
-import { withPayment } from './payments';
-import { balanceOf } from './pricing';
-import { isActive, nextStatus, undoTarget } from './status';
-import { updateBooking } from './update';
+import { Refusal } from '../shop/refusal';
+import type { Change } from '../shop/shop';
 
 // Each move names the status it starts from. A second tap finds another status and does nothing.
 

@@ -1,11 +1,11 @@
-import { matchingCustomerIds } from '../customers/search';
-import type { Day } from '../dates';
-import { rememberEach } from '../lists/remember';
-import { positionIn } from '../lists/sorted';
-import type { Booking } from '../schema/records';
-import type { Shop } from '../shop';
-import { compareText, fold } from '../text';
 import { isActive, isDueToday, isOverdue, STATUS_LABELS } from './status';
+import { rememberEach } from '../arrays/remember';
+import { positionIn } from '../arrays/sorted';
+import { matchingCustomerIds } from '../customers/search';
+import type { Booking } from '../schema/records';
+import type { Shop } from '../shop/shop';
+import type { Day } from '../values/dates';
+import { compareText, fold } from '../values/text';
 
 export const BOOKING_FILTERS = [
   'Active',

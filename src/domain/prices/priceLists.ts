@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { moneyAsTyped } from './format';
-import { withRecord } from './lists/edit';
-import { stitchingPackageSchema, type StitchingPackage } from './schema/records';
-import { typedMoney, typedOptional } from './schema/typed';
-import type { Change } from './shop';
+import { withRecord } from '../arrays/edit';
+import { stitchingPackageSchema, type StitchingPackage } from '../schema/records';
+import { typedMoney, typedOptional } from '../schema/typed';
+import type { Change } from '../shop/shop';
+import { moneyAsTyped } from '../values/format';
 
 export type PriceList = 'stitchingPackages' | 'extraServices';
 

@@ -1,13 +1,13 @@
 import { SmallShop } from 'testing/smallShop';
 
-import { deleteRecord } from '../../deletion';
-import { advanceBooking } from '../moves';
-import { savePayment } from '../payments';
-import { paidOn } from '../pricing';
 import { afterCustomerQuery, splitNameAndPhone } from './customerEntry';
 import { dueDateWarning, trialDateWarning } from './dueDate';
 import { bookingProblems } from './problems';
 import type { BookingValues } from './values';
+import { advanceBooking } from '../flow/moves';
+import { savePayment } from '../money/payments';
+import { paidOn } from '../money/pricing';
+import { deleteRecord } from '../shop/deletion';
 
 let small: SmallShop;
 beforeEach(() => {

@@ -1,5 +1,5 @@
-import { withoutRecord } from './lists/edit';
 import type { Change, Collection } from './shop';
+import { withoutRecord } from '../arrays/edit';
 
 /** Stock has its own deletions, since a product takes its entries along and a level must hold. */
 export type PlainlyDeleted = Exclude<Collection, 'products' | 'stockEntries'>;

@@ -1,8 +1,8 @@
 import { SmallShop } from 'testing/smallShop';
 
 import { dueSummary, fabricMetresOf, garmentSummary, pieceCount } from './describe';
-import { filterBookings, filterInForce, searchBookings, type BookingFilter } from './list';
-import { cancelBooking } from './moves';
+import { filterBookings, filterInForce, searchBookings, type BookingFilter } from './queries';
+import { cancelBooking } from '../flow/moves';
 
 describe('filters', () => {
   const small = new SmallShop();

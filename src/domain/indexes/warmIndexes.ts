@@ -1,9 +1,9 @@
-import { BOOKINGS_BY_CUSTOMER } from './customers/account';
-import { DIRECTORY } from './customers/search';
-import { WHOLE_REGISTER } from './garments/register';
-import { ALL_CHOICES } from './garments/suggestions';
-import { ID_INDEXES } from './lookup';
-import type { Shop } from './shop';
+import { BOOKINGS_BY_CUSTOMER } from '../bookings/ofCustomer';
+import { DIRECTORY } from '../customers/search';
+import { WHOLE_REGISTER } from '../garments/register';
+import { ALL_CHOICES } from '../garments/suggestions';
+import { ID_INDEXES } from '../shop/lookup';
+import type { Shop } from '../shop/shop';
 
 /** Builds a little more of the indexes, the soonest needed first. True when they are all whole. */
 export function warmIndexes({ customers, bookings }: Shop): boolean {

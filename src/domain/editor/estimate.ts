@@ -1,10 +1,10 @@
-import { findRecord } from '../../lookup';
-import type { Shop } from '../../shop';
-import { paidApartFrom, takesPayments } from '../payments';
-import { standingFrom, totalOf, type Standing } from '../pricing';
 import { typedAdvance } from './fields';
 import { readItem, readService, type LineReading, type PricedLine } from './lines';
 import type { BookingLines, BookingValues } from './values';
+import { paidApartFrom, takesPayments } from '../money/payments';
+import { standingFrom, totalOf, type Standing } from '../money/pricing';
+import { findRecord } from '../shop/lookup';
+import type { Shop } from '../shop/shop';
 
 export interface Estimate {
   /** Each line by its id. The lists are apart, since an imported item and service may share one. */

@@ -1,6 +1,6 @@
-import { liveIndex, type LiveIndex } from './lists/liveIndex';
 import { Refusal } from './refusal';
 import type { Collection, Collections, RecordOf } from './shop';
+import { liveIndex, type LiveIndex } from '../indexes/liveIndex';
 
 type IdIndex<Entry> = LiveIndex<Entry, Map<string, Entry>>;
 

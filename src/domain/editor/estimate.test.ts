@@ -7,8 +7,8 @@ import { steppedQuantity } from './fields';
 import { packageAfterGarmentChange, packageChoices } from './lines';
 import { bookingProblems } from './problems';
 import { repeatedLines, type BookingValues } from './values';
-import { moneyAsTyped } from '../../format';
-import { saveGarmentType } from '../../garments/types';
+import { saveGarmentType } from '../garments/types';
+import { moneyAsTyped } from '../values/format';
 
 let small: SmallShop;
 beforeEach(() => {

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { formatMoney, moneyAsTyped } from './format';
-import { LIMITS } from './limits';
 import { readMeasure, readMoney } from './typedNumber';
+import { LIMITS } from '../schema/limits';
 
 test.each([
   ['19.99', 1_999],

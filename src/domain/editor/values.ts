@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { daysAfter, type Day } from '../../dates';
-import { formatMeasure } from '../../format';
-import type { Booking, BookingItem, BookingService } from '../../schema/records';
-import type { ChangeContext } from '../../shop';
-import { joinPresent } from '../../text';
+import type { Booking, BookingItem, BookingService } from '../schema/records';
+import type { ChangeContext } from '../shop/shop';
+import { daysAfter, type Day } from '../values/dates';
+import { formatMeasure } from '../values/format';
+import { joinPresent } from '../values/text';
 
 const text = z.string();
 

@@ -1,8 +1,8 @@
 import { SmallShop } from 'testing/smallShop';
 
-import { cancelBooking } from './moves';
 import { deletePayment, paymentFormSchema, savePayment, standingWith } from './payments';
 import { standingOf } from './pricing';
+import { cancelBooking } from '../flow/moves';
 
 let small: SmallShop;
 beforeEach(() => {

@@ -4,10 +4,10 @@ import { dueDateProblem } from './dueDate';
 import { bookingDetailsSchema, itemDetailsSchema, newCustomerSchema } from './fields';
 import { readItem, readService, type LineReading } from './lines';
 import type { BookingValues } from './values';
-import type { Day } from '../../dates';
-import { LIMITS } from '../../limits';
-import { findRecord } from '../../lookup';
-import type { Shop } from '../../shop';
+import { LIMITS } from '../schema/limits';
+import { findRecord } from '../shop/lookup';
+import type { Shop } from '../shop/shop';
+import type { Day } from '../values/dates';
 
 export interface FormProblem {
   path: PropertyKey[];

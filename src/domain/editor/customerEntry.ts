@@ -1,10 +1,10 @@
 import type { BookingValues } from './values';
-import { customersSharingPhone, searchCustomers } from '../../customers/search';
-import { findRecord } from '../../lookup';
-import { cleanPhone, looksLikePhone, phoneKey } from '../../phone';
-import type { Customer } from '../../schema/records';
-import type { Shop } from '../../shop';
-import { plainDigits } from '../../text';
+import { customersSharingPhone, searchCustomers } from '../customers/search';
+import type { Customer } from '../schema/records';
+import { findRecord } from '../shop/lookup';
+import type { Shop } from '../shop/shop';
+import { cleanPhone, looksLikePhone, phoneKey } from '../values/phone';
+import { plainDigits } from '../values/text';
 
 type NewCustomer = BookingValues['newCustomer'];
 

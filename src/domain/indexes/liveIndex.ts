@@ -1,4 +1,4 @@
-import { difference } from './difference';
+import { difference } from '../arrays/difference';
 
 const WARM_STEP = 400;
 

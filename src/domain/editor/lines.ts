@@ -1,8 +1,8 @@
 import { typedQuantity } from './fields';
 import type { ItemValues, ServiceValues } from './values';
-import { findRecord } from '../../lookup';
-import type { Booking, GarmentType, StitchingPackage } from '../../schema/records';
-import type { Shop } from '../../shop';
+import type { Booking, GarmentType, StitchingPackage } from '../schema/records';
+import { findRecord } from '../shop/lookup';
+import type { Shop } from '../shop/shop';
 
 // What one line of the editor costs. A saved line keeps its copied price until its package, garment
 // type or quantity differs from what was saved; every other line takes today's price.

@@ -1,4 +1,3 @@
-import type { Day } from './dates';
 import type {
   Booking,
   Customer,
@@ -8,7 +7,8 @@ import type {
   Settings,
   StitchingPackage,
   StockEntry,
-} from './schema/records';
+} from '../schema/records';
+import type { Day } from '../values/dates';
 
 export interface RecordOf {
   customers: Customer;

@@ -1,11 +1,11 @@
 import type { z } from 'zod';
 
-import { customerFormSchema } from '../../customers/form';
-import { LIMITS } from '../../limits';
-import { money } from '../../schema/fields';
-import { bookingItemSchema, bookingSchema, paymentSchema } from '../../schema/records';
-import { typedMeasure, typedMeasureOrBlank, typedMoneyOrBlank } from '../../schema/typed';
-import { readMeasure } from '../../typedNumber';
+import { customerFormSchema } from '../customers/form';
+import { money } from '../schema/fields';
+import { LIMITS } from '../schema/limits';
+import { bookingItemSchema, bookingSchema, paymentSchema } from '../schema/records';
+import { typedMeasure, typedMeasureOrBlank, typedMoneyOrBlank } from '../schema/typed';
+import { readMeasure } from '../values/typedNumber';
 
 // How the editor's text becomes values, by the records' own field rules.
 

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { moneyAsTyped } from '../format';
-import { withoutRecord, withRecord } from '../lists/edit';
-import { Refusal } from '../refusal';
+import { paidOn, standingFrom, type Standing } from './pricing';
+import { withoutRecord, withRecord } from '../arrays/edit';
+import { updateBooking } from '../bookings/update';
 import { paymentSchema, type Booking, type Payment } from '../schema/records';
 import { typedMoney, typedOptional } from '../schema/typed';
-import type { Change } from '../shop';
-import { paidOn, standingFrom, type Standing } from './pricing';
-import { updateBooking } from './update';
+import { Refusal } from '../shop/refusal';
+import type { Change } from '../shop/shop';
+import { moneyAsTyped } from '../values/format';
 
 export const paymentFormSchema = z.object({
   id: z.string(),

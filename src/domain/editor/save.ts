@@ -1,15 +1,15 @@
-import { saveCustomer } from '../../customers/form';
-import { withRecord } from '../../lists/edit';
-import { findRecord } from '../../lookup';
-import { Refusal } from '../../refusal';
-import type { Booking, BookingItem, BookingService } from '../../schema/records';
-import type { Change, Shop } from '../../shop';
-import { withPayment } from '../payments';
-import { totalOf } from '../pricing';
 import { bookingDetailsSchema, itemDetailsSchema, newCustomerSchema } from './fields';
 import { readItem, readService, type LineReading, type PricedLine } from './lines';
 import { bookingProblems } from './problems';
 import type { BookingValues } from './values';
+import { withRecord } from '../arrays/edit';
+import { saveCustomer } from '../customers/form';
+import { withPayment } from '../money/payments';
+import { totalOf } from '../money/pricing';
+import type { Booking, BookingItem, BookingService } from '../schema/records';
+import { findRecord } from '../shop/lookup';
+import { Refusal } from '../shop/refusal';
+import type { Change, Shop } from '../shop/shop';
 
 function priceOf(reading: LineReading): PricedLine {
   if ('problem' in reading) throw new Refusal(reading.problem);

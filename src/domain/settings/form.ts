@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { formatMeasure } from './format';
-import { settingsSchema, type Settings } from './schema/records';
-import { typedMeasure, typedOptional } from './schema/typed';
-import type { Change } from './shop';
+import { settingsSchema, type Settings } from '../schema/records';
+import { typedMeasure, typedOptional } from '../schema/typed';
+import type { Change } from '../shop/shop';
+import { formatMeasure } from '../values/format';
 
 export const settingsFormSchema = z.object({
   shopName: typedOptional(settingsSchema.shape.shopName),

@@ -1,0 +1,31 @@
+import { positionIn } from '../arrays/sorted';
+import { liveIndex } from '../indexes/liveIndex';
+import type { Booking } from '../schema/records';
+import type { Shop } from '../shop/shop';
+
+function positionOf(bookings: readonly Booking[], { number }: Booking): number {
+  return positionIn(bookings, (booking) => booking.number < number);
+}
+
+export const BOOKINGS_BY_CUSTOMER = liveIndex<Booking, Map<string, Booking[]>>({
+  create: () => new Map(),
+  add: (byCustomer, booking) => {
+    const theirs = byCustomer.get(booking.customerId);
+    if (theirs) theirs.splice(positionOf(theirs, booking), 0, booking);
+    else byCustomer.set(booking.customerId, [booking]);
+  },
+  remove: (byCustomer, booking) => {
+    const theirs = byCustomer.get(booking.customerId);
+    theirs?.splice(positionOf(theirs, booking), 1);
+  },
+});
+
+/** Newest first. */
+export function bookingsOfCustomer(shop: Shop, customerId: string): Booking[] {
+  return BOOKINGS_BY_CUSTOMER.of(shop.bookings).get(customerId)?.slice().reverse() ?? [];
+}
+
+/** The booking that "Same as last time" repeats. */
+export function lastBookingOf(shop: Shop, customerId: string): Booking | undefined {
+  return bookingsOfCustomer(shop, customerId).find(({ status }) => status !== 'Cancelled');
+}
