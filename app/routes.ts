@@ -12,9 +12,14 @@ export type Routes = {
   Booking: { id: string };
   NewBooking: { customerId?: string; repeatOf?: string; resumeDraft?: boolean } | undefined;
   EditBooking: { id: string; itemId?: string };
-  Customers: undefined;
+  Customers: { owing: 'handedOver' | 'all' } | undefined;
   Customer: { id: string };
   CustomerEditor: { id: string } | undefined;
+  DayBook: { day: string } | undefined;
+  Paper:
+    | { kind: 'slip' | 'ticket' | 'ready'; bookingId: string }
+    | { kind: 'reminder'; customerId: string }
+    | { kind: 'openOrders' };
   Garments: undefined;
   Products: { lowOnly: boolean } | undefined;
   Product: { id: string };

@@ -18,6 +18,11 @@ export function useShop(): Shop {
   return useStore(useStores().shop, (state) => state.shop);
 }
 
+/** Until this is true, the shop lacks closed bookings, measurement sets and stock entries. */
+export function useIsWhole(): boolean {
+  return useStore(useStores().shop, (state) => state.isWhole);
+}
+
 export function useToday(): Day {
   return useStore(useStores().shop, (state) => state.today);
 }

@@ -12,6 +12,8 @@ import type { Services } from './services';
 export interface ShopState {
   shop: Shop;
   today: Day;
+  /** False while history is still being read behind the work in hand. */
+  isWhole: boolean;
 }
 
 export interface ShopStore extends StoreApi<ShopState> {
@@ -31,10 +33,14 @@ export function createShopStore(
   { now, newId }: Services,
 ): ShopStore {
   // No screen sees this first shop: the app waits for `load`.
-  const store = createStore<ShopState>(() => ({ shop: newShop(() => ''), today: dayOf(now()) }));
+  const store = createStore<ShopState>(() => ({
+    shop: newShop(() => ''),
+    today: dayOf(now()),
+    isWhole: false,
+  }));
 
   function show(shop: Shop): void {
-    store.setState({ shop, today: dayOf(now()) });
+    store.setState({ shop, today: dayOf(now()), isWhole: true });
     void enqueue(repository.tidy);
   }
 

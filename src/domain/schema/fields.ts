@@ -9,6 +9,10 @@ import { fromThousandths, toThousandths } from '../values/typedNumber';
 
 export type Rule<Value> = z.ZodType<Value, Value>;
 
+export function record<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape> {
+  return z.object(shape, 'This is not a record');
+}
+
 export function id(label = 'Id'): Rule<string> {
   return z.guid(`${label} must be a UUID`);
 }

@@ -13,6 +13,12 @@ export const LIMITS = {
   currencySymbol: 8,
   name: 80,
   line: 120,
+  address: 240,
+  oldBillNumber: 20,
+  measurementLabel: 30,
+  measurementFields: 40,
+  /** One measurement, in inches or centimetres. */
+  length: 999,
   itemNotes: 500,
   notes: 2_000,
   backupMegabytes: 150,
