@@ -3,13 +3,13 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { BackupFiles } from '@/stores/services';
+import type { Files } from '@/domain/files/files';
 
 const EXPORTS_FOLDER = 'exports';
 /** Where expo-document-picker puts its copy of a picked file. */
 const PICKER_FOLDER = 'DocumentPicker';
 
-export const backupFiles: BackupFiles = {
+export const backupFiles: Files = {
   pick: async (read) => {
     // A JSON filter would grey out a backup that came through a chat app as plain bytes.
     const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
@@ -27,7 +27,7 @@ export const backupFiles: BackupFiles = {
     }
   },
 
-  share: async (name, write) => {
+  share: async (name, write, mediaType = 'application/json') => {
     // A folder of its own, since another app may still be reading today's earlier export.
     const file = new File(Paths.cache, EXPORTS_FOLDER, randomUUID(), name);
     file.create({ intermediates: true });
@@ -38,8 +38,7 @@ export const backupFiles: BackupFiles = {
       throw error;
     }
     await shareAsync(file.uri, {
-      mimeType: 'application/json',
-      UTI: 'public.json',
+      mimeType: mediaType,
       dialogTitle: name,
     });
     return file.size;

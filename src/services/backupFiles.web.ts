@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { BackupFiles } from '@/stores/services';
+import type { Files } from '@/domain/files/files';
 
 /** The browser reads a download from its address after the click, so the address is kept a while. */
 let lastDownload: string | undefined;
@@ -9,7 +9,7 @@ function clearCache(): void {
   if (lastDownload) URL.revokeObjectURL(lastDownload);
 }
 
-export const backupFiles: BackupFiles = {
+export const backupFiles: Files = {
   pick: async (read) => {
     const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
     const asset = assets?.[0];
@@ -23,10 +23,10 @@ export const backupFiles: BackupFiles = {
     });
   },
 
-  share: async (name, write) => {
+  share: async (name, write, mediaType = 'application/json') => {
     const pieces: string[] = [];
     await write((text) => pieces.push(text));
-    const file = new Blob(pieces, { type: 'application/json' });
+    const file = new Blob(pieces, { type: mediaType });
     clearCache();
     lastDownload = URL.createObjectURL(file);
     Object.assign(document.createElement('a'), { href: lastDownload, download: name }).click();

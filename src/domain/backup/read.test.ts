@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { noProgress, pickedFile } from 'testing/testDevice';
+import { pickedFile } from 'testing/memoryFiles';
+import { noProgress } from 'testing/testDevice';
 
 import { refuseOversizedBackup } from './format';
 import { readBackup } from './read';
