@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import * as field from './fields';
 import { LIMITS } from './limits';
@@ -11,9 +11,26 @@ const label = field.requiredText('Measurement name', LIMITS.measurementLabel);
 
 export const wearerField = field.optionalText('For whom', LIMITS.name);
 
-const measurementFieldSchema = field.record({
+const inches = field.measure('Usual measurement', LIMITS.length);
+
+export const figureField = field.measure('Measurement', LIMITS.length);
+
+function keyedList<Entry extends { key: number }>(entry: z.ZodType<Entry>): z.ZodType<Entry[]> {
+  const most = LIMITS.measurementFields;
+  return z
+    .array(entry, 'The list of measurements is missing')
+    .max(most, `A garment can have at most ${most} measurements`)
+    .refine(
+      (entries) => new Set(entries.map(({ key }) => key)).size === entries.length,
+      'A measurement is listed twice',
+    );
+}
+
+export const measurementFieldSchema = field.record({
   key,
   label,
+  /** For an adult, in inches. Only a guide. */
+  usual: field.optional(field.record({ from: inches, to: inches })),
   retired: field.optional(field.flag('Retired')),
 });
 
@@ -21,9 +38,7 @@ export const garmentTypeSchema = field.record({
   id: field.id(),
   name: field.requiredText('Name', LIMITS.name),
   active: field.flag('Active'),
-  measurementFields: field.optional(
-    field.listOf('measurement fields', measurementFieldSchema, LIMITS.measurementFields),
-  ),
+  measurementFields: field.optional(keyedList(measurementFieldSchema)),
   /** Collar, cuff and sleeve are not asked for. */
   sleeveless: field.optional(field.flag('Sleeveless')),
 });
@@ -32,11 +47,7 @@ export const garmentTypeSchema = field.record({
 export const takenFiguresSchema = field.record({
   takenOn: field.day('Measuring date'),
   unit: field.oneOf('Measurement unit', LENGTH_UNITS),
-  figures: field.listOf(
-    'figures',
-    field.record({ key, label, value: field.measure('Measurement', LIMITS.length) }),
-    LIMITS.measurementFields,
-  ),
+  figures: keyedList(field.record({ key, label, value: figureField })),
 });
 
 export const measurementSetSchema = takenFiguresSchema.extend({
@@ -44,10 +55,15 @@ export const measurementSetSchema = takenFiguresSchema.extend({
   customerId: field.id('Customer id'),
   garmentTypeId: field.id('Garment type id'),
   wearer: wearerField,
+  /** Counts up within a customer's sets, and orders those of one day. */
+  sequence: field.wholeNumber('Measurement sequence', 1, LIMITS.bookingNumber),
+  /** The booking item that it was taken for. The set outlives the item. */
+  itemId: field.optional(field.id('Item id')),
 });
 
 export type LengthUnit = (typeof LENGTH_UNITS)[number];
 export type GarmentType = z.infer<typeof garmentTypeSchema>;
 export type MeasurementField = z.infer<typeof measurementFieldSchema>;
 export type TakenFigures = z.infer<typeof takenFiguresSchema>;
+export type Figure = TakenFigures['figures'][number];
 export type MeasurementSet = z.infer<typeof measurementSetSchema>;
