@@ -1,3 +1,5 @@
+import { compareText, sortKey } from '../values/text';
+
 /** The first position in a sorted list whose entry does not come before the one sought. */
 export function positionIn<Entry>(
   list: readonly Entry[],
@@ -13,4 +15,12 @@ export function positionIn<Entry>(
     else high = middle;
   }
   return low;
+}
+
+/** A copy in order of name, with numbers by their value. */
+export function inNameOrder<Entry extends { name: string }>(list: readonly Entry[]): Entry[] {
+  return list
+    .map((entry) => ({ entry, key: sortKey(entry.name) }))
+    .sort((left, right) => compareText(left.key, right.key))
+    .map(({ entry }) => entry);
 }

@@ -3,7 +3,7 @@ import type { Booking } from '../schema/records';
 import { fold } from '../values/text';
 
 /** The fields of an item whose text comes up again and again. */
-export type ChoiceField = 'fabric' | 'design' | 'collar' | 'cuff';
+export type ChoiceField = 'fabric' | 'design' | 'collar' | 'cuff' | 'tailor';
 
 /** One fabric, design, collar or cuff, however it has been spelt. */
 export interface Choice {
@@ -48,11 +48,12 @@ function count(tally: Tally, text: string | undefined, step: 1 | -1): void {
 }
 
 function countItems(tallies: Record<ChoiceField, Tally>, { items }: Booking, step: 1 | -1): void {
-  for (const { fabric, design, collar, cuff } of items) {
+  for (const { fabric, design, collar, cuff, tailor } of items) {
     count(tallies.fabric, fabric, step);
     count(tallies.design, design, step);
     count(tallies.collar, collar, step);
     count(tallies.cuff, cuff, step);
+    count(tallies.tailor, tailor, step);
   }
 }
 
@@ -63,6 +64,7 @@ export function choiceIndex(): LiveIndex<Booking, Record<ChoiceField, Tally>> {
       design: newTally(),
       collar: newTally(),
       cuff: newTally(),
+      tailor: newTally(),
     }),
     add: (tallies, booking) => countItems(tallies, booking, 1),
     remove: (tallies, booking) => countItems(tallies, booking, -1),

@@ -17,6 +17,7 @@ const COMMON_CHOICES: Record<ChoiceField, string[]> = {
   design: [],
   collar: ['Regular', 'Spread', 'Button-down', 'Mandarin'],
   cuff: ['Round', 'Square', 'Angle cut', 'French'],
+  tailor: [],
 };
 
 /** The top few in one pass, since a shop can have thousands of different designs. */

@@ -12,8 +12,9 @@ const WESTERN_DIGIT = new Map(
 
 const OTHER_DIGITS = new RegExp(`[${[...WESTERN_DIGIT.keys()].join('')}]`, 'g');
 
-// Joiners and direction marks come along when text is pasted from contacts or a chat.
-const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+// Joiners, soft hyphens, direction marks and fillers come along when text is pasted.
+const INVISIBLE = /[\p{Cf}\p{Default_Ignorable_Code_Point}\0-\b\x0e-\x1f\x7f-\x9f\u2800\ufffc]/gu;
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 const LATIN_ACCENTS = /[\u0300-\u036f]/g;
 const BEYOND_ASCII = /[^ -~]/;
 
@@ -41,7 +42,22 @@ export function compareText(left: string, right: string): number {
   return left < right ? -1 : left > right ? 1 : 0;
 }
 
-/** The parts that are present, as one line: "White cotton · Slim fit". */
+/** Orders names as people do, with numbers by their value: Zip 6, Zip 8, Zip 10. */
+export function sortKey(text: string): string {
+  return fold(text).replace(
+    /(\d+)(\.\d+)?/g,
+    (_, whole: string, decimals = '') => whole.padStart(15, '0') + decimals,
+  );
+}
+
+/** Keeps Urdu from pulling the numbers beside it into its own order. Other text is left as it is. */
+export function isolated(text: string): string {
+  // The mark in front keeps a line that starts with Urdu running from the left.
+  return RIGHT_TO_LEFT.test(text) ? `\u200e\u2068${text}\u2069` : text;
+}
+
+/** The parts that are present, as one line to show: "White cotton · Slim fit". */
 export function joinPresent(parts: (string | false | undefined)[], separator = ' · '): string {
-  return parts.filter(Boolean).join(separator);
+  const present = parts.filter((part): part is string => Boolean(part));
+  return (present.length > 1 ? present.map(isolated) : present).join(separator);
 }

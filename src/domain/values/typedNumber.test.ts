@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { formatMoney, moneyAsTyped } from './format';
-import { readMeasure, readMoney } from './typedNumber';
+import { readMeasure, readMoney, withoutSymbol } from './typedNumber';
 import { LIMITS } from '../schema/limits';
 
 test.each([
@@ -56,7 +56,44 @@ test.each([
   ['2.5 m', 2.5],
   ['1,25,000', 125_000],
   ['1,250.5', 1_250.5],
+  ['2 1/2', 2.5],
+  ['2½', 2.5],
+  ['2 ½ m', 2.5],
+  ['15-1/2', 15.5],
+  ['१५ ३/८', 15.375],
+  ['¾', 0.75],
+  ['1/8', 0.125],
 ])('a measure typed as %j is %d', (typed, value) => expect(readMeasure(typed)).toEqual({ value }));
+
+test.each([
+  ['151/2', '151/2 is ambiguous: type 15 1/2, with a space'],
+  ['3/2', '3/2 is ambiguous: type it like 2 1/2 or 2.5'],
+  ['2 1/0', '2 1/0 is ambiguous: type it like 2 1/2 or 2.5'],
+  ['2⅓', 'Use halves, quarters, eighths or a decimal'],
+  ['2.5½', 'Use digits only, with no letters or signs'],
+  ['-1/2', 'A number here cannot be negative'],
+])('a measure typed as %j is refused', (typed, problem) => {
+  expect(readMeasure(typed)).toEqual({ problem });
+});
+
+test.each([
+  ['AED400', 'AED', 40_000],
+  ['aed 1,250.50', 'AED', 125_050],
+  ['400 AED', 'AED', 40_000],
+  ['Dh.50', 'Dh', 5_000],
+  ['Ksh 50', 'Ksh.', 5_000],
+  ['S$.50', 'S$', 50],
+  ['د.إ 400', 'د.إ', 40_000],
+  ['Rs.50', 'R', 5_000],
+  ['150', '1', 15_000],
+  ['AED400', '₹', undefined],
+  ['AED', 'AED', undefined],
+  ['4AED00', 'AED', undefined],
+])('money typed as %j where the symbol is %j is %s paise', (typed, symbol, paise) => {
+  expect(readMoney(withoutSymbol(typed, symbol))).toEqual(
+    paise === undefined ? { problem: expect.stringMatching(/digits only/) } : { value: paise },
+  );
+});
 
 test('a measure with one comma before three digits is ambiguous', () => {
   expect(readMeasure('1,250')).toEqual({ problem: '1,250 is ambiguous: type 1250 or 1.250' });
