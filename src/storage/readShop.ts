@@ -1,4 +1,5 @@
 import { COLLECTIONS, type Collections, type Shop } from '@/domain/shop/shop';
+import { upgradeRecord } from '@/domain/upgrades/upgrades';
 
 import { UnusableStore } from './errors';
 import type { KeyValueStore } from './keyValueStore';
@@ -37,11 +38,11 @@ export async function readShop(store: KeyValueStore): Promise<Stored | undefined
   const [rootText] = await store.read([ROOT_KEY]);
   if (rootText == null) return undefined;
   const root = decodeRoot(rootText);
-  const entries = await Promise.all(
-    COLLECTIONS.map(async (name) => [name, await readCollection(store, root.pages[name])]),
-  );
-  return {
-    root,
-    shop: { ...(Object.fromEntries(entries) as Collections), settings: root.settings },
-  };
+  let read = {} as Collections;
+  for (const name of COLLECTIONS) {
+    const records = await readCollection(store, root.pages[name]);
+    const upgraded = records.map((record) => upgradeRecord(root.version, name, record, read));
+    read = { ...read, [name]: upgraded };
+  }
+  return { root, shop: { ...read, settings: root.settings } };
 }

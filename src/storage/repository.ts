@@ -1,20 +1,14 @@
 import type { OnProgress } from '@/domain/shop/progress';
 import { newShop, type Shop } from '@/domain/shop/shop';
+import { FORMAT } from '@/domain/upgrades/upgrades';
 
 import { bestEffort } from './bestEffort';
+import { decodeDrafts, encodeDrafts } from './drafts';
 import { SaveFailure, UnusableStore } from './errors';
 import type { StoragePlace } from './keyValueStore';
+import { createNotes, isNoteKey, type DeviceNotes } from './notes';
 import { readShop, type Stored } from './readShop';
-import {
-  draftKeyOf,
-  encodeRoot,
-  overwriteSafely,
-  pageKeysOf,
-  ROOT_KEY,
-  STORE_VERSION,
-  VERSION_KEY,
-  type Root,
-} from './root';
+import { draftKeyOf, encodeRoot, pageKeysOf, ROOT_KEY, VERSION_KEY, type Root } from './root';
 import { createSafetyCopy, type SafetyCopy } from './safetyCopy';
 import { writePages } from './writePages';
 
@@ -30,8 +24,10 @@ export interface Repository {
   tidy: () => Promise<void>;
   /** After an erase: takes the old records out of the safety copy, and waits until they are gone. */
   purge: () => Promise<void>;
-  readDraft: () => Promise<string | undefined>;
-  writeDraft: (json: string | undefined) => Promise<void>;
+  /** Upgraded to the current format. The caller checks their shape. */
+  readDrafts: () => Promise<unknown[]>;
+  writeDrafts: (drafts: readonly unknown[]) => Promise<void>;
+  notes: DeviceNotes;
   safetyCopy?: SafetyCopy;
 }
 
@@ -76,7 +72,7 @@ export function createRepository(
       const pages = await writePages({ store, newId, shop, base, onProgress });
       const savedAt = now().toISOString();
       const root: Root = {
-        version: STORE_VERSION,
+        version: FORMAT,
         generation,
         savedAt,
         settings: shop.settings,
@@ -92,7 +88,7 @@ export function createRepository(
   async function replace(shop: Shop, onProgress?: OnProgress): Promise<void> {
     await commit(shop, newId(), undefined, onProgress);
     await bestEffort(marker.set);
-    await bestEffort(() => store.write(VERSION_KEY, String(STORE_VERSION)));
+    await bestEffort(() => store.write(VERSION_KEY, String(FORMAT)));
   }
 
   async function wasEverUsed(): Promise<boolean> {
@@ -114,10 +110,10 @@ export function createRepository(
     const present = new Set(await store.keys());
     // Android can delete its database under a running app. Memory still has the shop.
     if (pageKeysOf(root).some((key) => !present.has(key))) await commit(shop, root.generation);
-    if (!present.has(VERSION_KEY)) await store.write(VERSION_KEY, String(STORE_VERSION));
+    if (!present.has(VERSION_KEY)) await store.write(VERSION_KEY, String(FORMAT));
 
     const wanted = new Set([ROOT_KEY, VERSION_KEY, draftKeyOf(root), ...pageKeysOf(loaded().root)]);
-    const strays = [...present].filter((key) => !wanted.has(key));
+    const strays = [...present].filter((key) => !wanted.has(key) && !isNoteKey(key));
     if (strays.length === 0) return;
     if (lastRootWrite === 'none') await writeRoot(root);
     await store.remove(strays);
@@ -125,18 +121,27 @@ export function createRepository(
 
   return {
     load,
-    save: (shop) => commit(shop, loaded().root.generation, loaded()),
+    save: (shop) =>
+      commit(
+        shop,
+        loaded().root.generation,
+        loaded().root.version === FORMAT ? loaded() : undefined,
+      ),
     replace,
     tidy: async () => {
       if (lastRootWrite !== 'rejected') await bestEffort(removeStrayPages);
       safetyCopy?.follow(loaded().root);
     },
     purge: async () => safetyCopy?.keepOnly(loaded().root),
-    readDraft: async () => (await store.read([draftKeyOf(loaded().root)]))[0] ?? undefined,
-    writeDraft: (json) => {
-      const key = draftKeyOf(loaded().root);
-      return json === undefined ? store.remove([key]) : store.write(key, overwriteSafely(json));
+    readDrafts: async () => {
+      const [text] = await store.read([draftKeyOf(loaded().root)]);
+      return text == null ? [] : decodeDrafts(text);
     },
+    writeDrafts: (drafts) => {
+      const key = draftKeyOf(loaded().root);
+      return drafts.length === 0 ? store.remove([key]) : store.write(key, encodeDrafts(drafts));
+    },
+    notes: createNotes(store),
     safetyCopy,
   };
 }

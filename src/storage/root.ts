@@ -1,23 +1,23 @@
 import { z } from 'zod';
 
 import { settingsSchema } from '@/domain/schema/records';
-import { COLLECTIONS } from '@/domain/shop/shop';
+import { COLLECTIONS, forEachCollection } from '@/domain/shop/collections';
+import { FORMAT } from '@/domain/upgrades/upgrades';
 
 import { UnusableStore } from './errors';
 
-export const STORE_VERSION = 1;
 export const ROOT_KEY = 'root';
 export const VERSION_KEY = 'schemaVersion';
 
 const pageSchema = z.object({ key: z.string(), records: z.int() });
 
 const rootSchema = z.object({
-  version: z.literal(STORE_VERSION),
+  version: z.int().min(1),
   /** New at each import and erase. The draft is filed under it, so the same commit drops the draft. */
   generation: z.string(),
   savedAt: z.string(),
   settings: settingsSchema,
-  pages: z.record(z.enum(COLLECTIONS), z.array(pageSchema)),
+  pages: z.object(forEachCollection(() => z.array(pageSchema).default([]))),
 });
 
 export type Page = z.infer<typeof pageSchema>;
@@ -36,7 +36,7 @@ export function encodeRoot(root: Root): string {
 
 export function decodeRoot(text: string): Root {
   const parsed: { version?: number } = JSON.parse(text);
-  if (Number(parsed.version) > STORE_VERSION) throw new UnusableStore('newer');
+  if (Number(parsed.version) > FORMAT) throw new UnusableStore('newer');
   return rootSchema.parse(parsed);
 }
 

@@ -29,7 +29,7 @@ test.each<[string, string, (values: Values) => unknown]>([
     'unreadable',
     (values) => values.set(bookingsPage(values), '[]'),
   ],
-  ['a newer format', 'newer', (values) => values.set('root', '{"version":2}')],
+  ['a newer format', 'newer', (values) => values.set('root', '{"version":3}')],
 ])(
   '%s opens recovery, which writes nothing until the safety copy is restored',
   async (_damage, problem, damage) => {

@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 
 import { totalOf } from '../money/pricing';
-import * as records from '../schema/records';
+import type { Booking } from '../schema/records';
+import { COLLECTION_RULES } from '../shop/collections';
 import { findRecord } from '../shop/lookup';
 import type { Collection, Collections, RecordOf } from '../shop/shop';
 import { entryQuantityProblem } from '../stock/replay';
@@ -9,26 +10,8 @@ import { entryQuantityProblem } from '../stock/replay';
 // What makes one record sound. Import and every save ask the same questions, so whatever is saved
 // can be exported and imported again.
 
-const SCHEMAS: { [Name in Collection]: z.ZodType<RecordOf[Name]> } = {
-  customers: records.customerSchema,
-  garmentTypes: records.garmentTypeSchema,
-  stitchingPackages: records.stitchingPackageSchema,
-  extraServices: records.extraServiceSchema,
-  bookings: records.bookingSchema,
-  products: records.productSchema,
-  stockEntries: records.stockEntrySchema,
-};
-
-function bookingProblem(booking: records.Booking, shop: Collections): string | undefined {
+function bookingProblem(booking: Booking): string | undefined {
   const { items, services, payments, priceSnapshot } = booking;
-  if (!findRecord(shop, 'customers', booking.customerId)) return 'Its customer is missing';
-  for (const item of items) {
-    if (!findRecord(shop, 'garmentTypes', item.garmentTypeId)) return 'A garment type is missing';
-    if (!findRecord(shop, 'stitchingPackages', item.packageId)) return 'A package is missing';
-  }
-  if (services.some((line) => !findRecord(shop, 'extraServices', line.serviceId))) {
-    return 'A service is missing';
-  }
   if ([...items, ...services, ...payments].some((part) => part.bookingId !== booking.id)) {
     return 'An item, service or payment belongs to another booking';
   }
@@ -43,18 +26,9 @@ function bookingProblem(booking: records.Booking, shop: Collections): string | u
   return agrees ? undefined : 'Its saved total does not match its items and services';
 }
 
-type Check<Entry> = (record: Entry, shop: Collections) => string | undefined;
-
-const FURTHER_CHECKS: { [Name in Collection]?: Check<RecordOf[Name]> } = {
+const FURTHER_CHECKS: { [Name in Collection]?: (record: RecordOf[Name]) => string | undefined } = {
   bookings: bookingProblem,
-  stitchingPackages: ({ garmentTypeId }, shop) =>
-    garmentTypeId && !findRecord(shop, 'garmentTypes', garmentTypeId)
-      ? 'Its garment type is missing'
-      : undefined,
-  stockEntries: (entry, shop) =>
-    findRecord(shop, 'products', entry.productId)
-      ? entryQuantityProblem(entry)
-      : 'Its product is missing',
+  stockEntries: entryQuantityProblem,
 };
 
 export type Checked<Entry> = { record: Entry } | { problem: string };
@@ -71,8 +45,12 @@ export function checkRecord<Name extends Collection>(
   collection: Name,
   candidate: unknown,
 ): Checked<RecordOf[Name]> {
-  const checked = checkAgainst<RecordOf[Name]>(SCHEMAS[collection], candidate);
+  const { schema, references } = COLLECTION_RULES[collection];
+  const checked = checkAgainst(schema, candidate);
   if ('problem' in checked) return checked;
-  const problem = FURTHER_CHECKS[collection]?.(checked.record, shop);
+  const broken = references.find(({ to, idsIn }) =>
+    idsIn(checked.record).some((id) => !findRecord(shop, to, id)),
+  );
+  const problem = broken?.missing ?? FURTHER_CHECKS[collection]?.(checked.record);
   return problem ? { problem } : checked;
 }

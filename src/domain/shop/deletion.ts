@@ -1,10 +1,25 @@
-import type { Change, Collection } from './shop';
+import { COLLECTIONS, referencesBetween, type Collection } from './collections';
+import type { Change, Collections } from './shop';
 import { withoutRecord } from '../arrays/edit';
 
-/** Stock has its own deletions, since a product takes its entries along and a level must hold. */
-export type PlainlyDeleted = Exclude<Collection, 'products' | 'stockEntries'>;
+/** A stock entry has its own deletion, since its product's level must follow and hold. */
+export type PlainlyDeleted = Exclude<Collection, 'stockEntries'>;
 
-/** `applyChange` refuses this while another record refers to the one deleted. */
+function withoutOwned<Name extends Collection>(
+  shop: Collections,
+  name: Name,
+  owner: { collection: Collection; id: string },
+): Partial<Collections> {
+  const link = referencesBetween(name, owner.collection).find(({ isOwner }) => isOwner);
+  const kept = link && shop[name].filter((record) => !link.idsIn(record).includes(owner.id));
+  return kept && kept.length < shop[name].length ? { [name]: kept } : {};
+}
+
+/** Takes along what the record owns. `applyChange` refuses while any other record refers to it. */
 export function deleteRecord(collection: PlainlyDeleted, id: string): Change {
-  return (shop) => ({ [collection]: withoutRecord<{ id: string }>(shop[collection], id) });
+  return (shop) =>
+    Object.assign(
+      { [collection]: withoutRecord<{ id: string }>(shop[collection], id) },
+      ...COLLECTIONS.map((name) => withoutOwned(shop, name, { collection, id })),
+    );
 }

@@ -1,3 +1,4 @@
+import { COLLECTION_RULES, forEachCollection } from './collections';
 import { Refusal } from './refusal';
 import type { Collection, Collections, RecordOf } from './shop';
 import { liveIndex, type LiveIndex } from '../indexes/liveIndex';
@@ -12,25 +13,11 @@ function idIndex<Entry extends { id: string }>(): IdIndex<Entry> {
   });
 }
 
-export const ID_INDEXES: { [Name in Collection]: IdIndex<RecordOf[Name]> } = {
-  customers: idIndex(),
-  garmentTypes: idIndex(),
-  stitchingPackages: idIndex(),
-  extraServices: idIndex(),
-  bookings: idIndex(),
-  products: idIndex(),
-  stockEntries: idIndex(),
+export const ID_INDEXES = forEachCollection(idIndex) as unknown as {
+  [Name in Collection]: IdIndex<RecordOf[Name]>;
 };
 
-export const RECORD_NOUNS: Record<Collection, string> = {
-  customers: 'customer',
-  garmentTypes: 'garment type',
-  stitchingPackages: 'package',
-  extraServices: 'service',
-  bookings: 'booking',
-  products: 'product',
-  stockEntries: 'stock entry',
-};
+export const RECORD_NOUNS = forEachCollection((name) => COLLECTION_RULES[name].noun);
 
 export function findRecord<Name extends Collection>(
   shop: Collections,

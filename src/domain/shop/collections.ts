@@ -1,0 +1,147 @@
+import type { z } from 'zod';
+
+import * as records from '../schema/records';
+
+export interface RecordOf {
+  customers: records.Customer;
+  garmentTypes: records.GarmentType;
+  stitchingPackages: records.StitchingPackage;
+  extraServices: records.ExtraService;
+  /** Kept in order of their numbers. */
+  bookings: records.Booking;
+  measurementSets: records.MeasurementSet;
+  products: records.Product;
+  /** Kept in the order entered, which breaks ties within a date. */
+  stockEntries: records.StockEntry;
+}
+
+export type Collection = keyof RecordOf;
+
+export interface Reference<Entry> {
+  to: Collection;
+  idsIn: (record: Entry) => readonly string[];
+  /** The problem with a record whose reference leads nowhere. */
+  missing: string;
+  /** The record is deleted along with the one that it refers to. */
+  isOwner?: true;
+}
+
+interface CollectionRules<Entry> {
+  noun: string;
+  title: string;
+  schema: z.ZodType<Entry>;
+  references: readonly Reference<Entry>[];
+}
+
+/**
+ * What is saved, exported, checked and indexed. Each collection comes after those that it refers
+ * to, so reading them in this order can check every reference on the way.
+ */
+export const COLLECTION_RULES: { [Name in Collection]: CollectionRules<RecordOf[Name]> } = {
+  customers: {
+    noun: 'customer',
+    title: 'Customers',
+    schema: records.customerSchema,
+    references: [],
+  },
+  garmentTypes: {
+    noun: 'garment type',
+    title: 'Garment types',
+    schema: records.garmentTypeSchema,
+    references: [],
+  },
+  stitchingPackages: {
+    noun: 'package',
+    title: 'Packages',
+    schema: records.stitchingPackageSchema,
+    references: [
+      {
+        to: 'garmentTypes',
+        idsIn: ({ garmentTypeId }) => (garmentTypeId ? [garmentTypeId] : []),
+        missing: 'Its garment type is missing',
+      },
+    ],
+  },
+  extraServices: {
+    noun: 'service',
+    title: 'Services',
+    schema: records.extraServiceSchema,
+    references: [],
+  },
+  bookings: {
+    noun: 'booking',
+    title: 'Bookings',
+    schema: records.bookingSchema,
+    references: [
+      {
+        to: 'customers',
+        idsIn: ({ customerId }) => [customerId],
+        missing: 'Its customer is missing',
+      },
+      {
+        to: 'garmentTypes',
+        idsIn: ({ items }) => items.map((item) => item.garmentTypeId),
+        missing: 'A garment type is missing',
+      },
+      {
+        to: 'stitchingPackages',
+        idsIn: ({ items }) => items.map((item) => item.packageId),
+        missing: 'A package is missing',
+      },
+      {
+        to: 'extraServices',
+        idsIn: ({ services }) => services.map((line) => line.serviceId),
+        missing: 'A service is missing',
+      },
+    ],
+  },
+  measurementSets: {
+    noun: 'measurement set',
+    title: 'Measurement sets',
+    schema: records.measurementSetSchema,
+    references: [
+      {
+        to: 'customers',
+        idsIn: ({ customerId }) => [customerId],
+        missing: 'Its customer is missing',
+        isOwner: true,
+      },
+      {
+        to: 'garmentTypes',
+        idsIn: ({ garmentTypeId }) => [garmentTypeId],
+        missing: 'Its garment type is missing',
+      },
+    ],
+  },
+  products: { noun: 'product', title: 'Products', schema: records.productSchema, references: [] },
+  stockEntries: {
+    noun: 'stock entry',
+    title: 'Stock entries',
+    schema: records.stockEntrySchema,
+    references: [
+      {
+        to: 'products',
+        idsIn: ({ productId }) => [productId],
+        missing: 'Its product is missing',
+        isOwner: true,
+      },
+    ],
+  },
+};
+
+export const COLLECTIONS = Object.keys(COLLECTION_RULES) as readonly Collection[];
+
+export function forEachCollection<Value>(
+  valueOf: (collection: Collection) => Value,
+): Record<Collection, Value> {
+  const entries = COLLECTIONS.map((collection) => [collection, valueOf(collection)]);
+  return Object.fromEntries(entries);
+}
+
+/** The ways in which the records of one collection refer to those of another. */
+export function referencesBetween<From extends Collection>(
+  from: From,
+  to: Collection,
+): Reference<RecordOf[From]>[] {
+  return COLLECTION_RULES[from].references.filter((reference) => reference.to === to);
+}
