@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { Figure } from '@/components/Figure';
-import { Text } from '@/components/Text';
-import type { Standing } from '@/domain/money/pricing';
+import { STANDING_LABELS, type Standing } from '@/domain/money/bill';
 import { useMoney } from '@/hooks/useStores';
 import type { Tone } from '@/theme/palette';
-
-const LABELS = { balance: 'Balance', excess: 'Advance excess' } as const;
 
 export function standingWords(
   { kind, amount }: Standing,
   money: (paise: number) => string,
 ): string {
-  return kind === 'received'
-    ? `${money(amount)} received at shop`
-    : `${LABELS[kind]} ${money(amount)}`;
+  return kind === 'kept' && amount === 0
+    ? 'Nothing due'
+    : `${STANDING_LABELS[kind]} ${money(amount)}`;
 }
 
 export function standingTone({ kind, amount }: Standing): Tone {
@@ -41,13 +38,11 @@ export function StandingFigure({
   stacked?: 'right';
 }): ReactElement {
   const money = useMoney();
-  if (standing.kind === 'received')
-    return <Text as="amount">{standingWords(standing, money)}</Text>;
   return (
     <Figure
       large
       stacked={stacked}
-      label={LABELS[standing.kind]}
+      label={STANDING_LABELS[standing.kind]}
       value={money(standing.amount)}
       tone={standingTone(standing)}
     />

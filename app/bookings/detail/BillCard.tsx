@@ -3,41 +3,33 @@ import type { ReactElement } from 'react';
 import { Card, Divided } from '@/components/Card';
 import { BillLine, Figure } from '@/components/Figure';
 import { Column } from '@/components/layout';
-import { lineAmount, paidOn, standingOf } from '@/domain/money/pricing';
+import { billOf, figureRows } from '@/domain/money/bill';
 import type { Booking } from '@/domain/schema/records';
-import { requireRecord } from '@/domain/shop/lookup';
+import { joinPresent } from '@/domain/values/text';
 import { useMoney, useShop } from '@/hooks/useStores';
 
 import { StandingFigure } from '../StandingFigure';
 
 export function BillCard({ booking }: { booking: Booking }): ReactElement {
-  const shop = useShop();
   const money = useMoney();
-  const standing = standingOf(booking);
-  const lines = [
-    ...booking.items.map(({ quantity, packageId, packagePrice }) => ({
-      quantity,
-      name: requireRecord(shop, 'stitchingPackages', packageId).name,
-      price: packagePrice,
-    })),
-    ...booking.services,
-  ];
+  const bill = billOf(useShop(), booking);
 
   return (
     <Card title="Estimate">
       <Divided>
-        {lines.map(({ name, quantity, price }, position) => (
+        {bill.lines.map(({ name, garment, quantity, price, amount }, position) => (
           <BillLine
             key={position}
             name={name}
-            detail={`${quantity} × ${money(price)}`}
-            amount={money(lineAmount(quantity, price))}
+            detail={joinPresent([garment, `${quantity} × ${money(price)}`])}
+            amount={money(amount)}
           />
         ))}
         <Column gap="close">
-          <Figure label="Estimated total" value={money(booking.priceSnapshot.total)} />
-          {standing.kind !== 'received' && <Figure label="Paid" value={money(paidOn(booking))} />}
-          <StandingFigure standing={standing} />
+          {figureRows(bill).map(({ label, amount }) => (
+            <Figure key={label} label={label} value={money(amount)} />
+          ))}
+          <StandingFigure standing={bill.standing} />
         </Column>
       </Divided>
     </Card>

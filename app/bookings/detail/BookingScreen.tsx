@@ -3,8 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button, ButtonRow } from '@/components/Button';
 import { Scroller } from '@/components/Scroller';
 import { isActive } from '@/domain/bookings/status';
-import { takesPayments } from '@/domain/money/payments';
-import type { Payment } from '@/domain/schema/records';
+import { takesPayments, type MoneyEntry } from '@/domain/money/entries';
 import { findRecord } from '@/domain/shop/lookup';
 import { useShop } from '@/hooks/useStores';
 
@@ -12,17 +11,17 @@ import type { RouteProps } from '../../routes';
 import { DeletedScreen, PushedScreen } from '../../shared/PushedScreen';
 import { useEditing } from '../../shared/useEditing';
 import { EndBooking, type Ending } from '../EndBooking';
+import { EntryDialog } from '../EntryDialog';
 import { BillCard } from './BillCard';
 import { GarmentsCard } from './GarmentsCard';
 import { OverviewCard } from './OverviewCard';
-import { PaymentDialog } from './PaymentDialog';
 import { PaymentsCard } from './PaymentsCard';
 import { NextStatusButton, StatusCard } from './Status';
 
 export function BookingScreen({ route, navigation }: RouteProps<'Booking'>): ReactElement {
   const { id } = route.params;
   const booking = findRecord(useShop(), 'bookings', id);
-  const payment = useEditing<Payment>();
+  const payment = useEditing<MoneyEntry>();
   const [ending, setEnding] = useState<Ending>();
   if (!booking) return <DeletedScreen noun="booking" />;
 
@@ -67,7 +66,11 @@ export function BookingScreen({ route, navigation }: RouteProps<'Booking'>): Rea
         </ButtonRow>
       </Scroller>
       {payment.open && (
-        <PaymentDialog booking={booking} saved={payment.open.saved} onClose={payment.close} />
+        <EntryDialog
+          booking={booking}
+          entry={payment.open.saved ?? 'payment'}
+          onClose={payment.close}
+        />
       )}
       {ending && (
         <EndBooking

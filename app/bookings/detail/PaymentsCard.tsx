@@ -4,17 +4,19 @@ import { IconButton } from '@/components/Button';
 import { Card, Divided } from '@/components/Card';
 import { Row } from '@/components/layout';
 import { Caption } from '@/components/Text';
-import type { Booking, Payment } from '@/domain/schema/records';
+import { entriesOf, type MoneyEntry } from '@/domain/money/entries';
+import type { Booking } from '@/domain/schema/records';
 import { useMoney } from '@/hooks/useStores';
 
-import { PaymentLine } from '../PaymentLine';
+import { EntryLine } from '../EntryLine';
 
 interface Props {
   booking: Booking;
-  onCorrect: (payment: Payment) => void;
+  onCorrect: (entry: MoneyEntry) => void;
 }
 
-export function PaymentsCard({ booking: { payments }, onCorrect }: Props): ReactElement {
+export function PaymentsCard({ booking, onCorrect }: Props): ReactElement {
+  const payments = entriesOf(booking);
   const money = useMoney();
   return (
     <Card title="Received at shop">
@@ -22,7 +24,7 @@ export function PaymentsCard({ booking: { payments }, onCorrect }: Props): React
       <Divided>
         {payments.map((payment) => (
           <Row key={payment.id} spread>
-            <PaymentLine payment={payment} />
+            <EntryLine entry={payment} />
             <IconButton
               icon="edit"
               label={`Correct payment of ${money(payment.amount)}`}

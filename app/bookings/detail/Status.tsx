@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Timeline } from '@/components/Timeline';
-import { nextStatus, STATUS_LABELS, timelineOf, undoTarget } from '@/domain/bookings/status';
+import { nextStatus, STATUS_LABELS, timelineOf } from '@/domain/bookings/status';
 import { advanceBooking, undoLastStatus } from '@/domain/flow/moves';
 import { balanceOf } from '@/domain/money/pricing';
 import type { Booking } from '@/domain/schema/records';
@@ -39,7 +39,7 @@ export function NextStatusButton({ booking }: { booking: Booking }): ReactElemen
 export function StatusCard({ booking }: { booking: Booking }): ReactElement {
   const apply = useApply();
   const { id, status, payments } = booking;
-  const earlier = undoTarget(booking);
+  const earlier = booking.lastMove?.from;
   return (
     <Card title="Progress">
       <Timeline steps={timelineOf(booking)} />

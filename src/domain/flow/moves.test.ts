@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { SmallShop } from 'testing/smallShop';
 
 import { advanceBooking, cancelBooking, collectWithBalance, undoLastStatus } from './moves';
-import { timelineOf, undoTarget } from '../bookings/status';
+import { timelineOf } from '../bookings/status';
 import { standingOf } from '../money/pricing';
 import { STATUSES, type Status } from '../schema/records';
 import { Refusal } from '../shop/refusal';
@@ -18,7 +18,7 @@ test('undo appends, and cannot follow an undo', () => {
     'Ready',
     'InProgress',
   ]);
-  expect(undoTarget(small.booking(id))).toBeUndefined();
+  expect(small.booking(id).lastMove).toBeUndefined();
   expect(timelineOf(small.booking(id)).slice(3)).toMatchObject([
     { status: 'InProgress', stage: 'current', byUndo: true },
     { status: 'Ready', stage: 'future' },
@@ -44,7 +44,7 @@ test('a cancelled booking keeps its payment and owes nothing until the cancel is
   const small = new SmallShop();
   const { id } = small.book({ amount: '300' });
   small.apply(cancelBooking(id, 'Booked'));
-  expect(standingOf(small.booking(id))).toEqual({ kind: 'received', amount: 30_000 });
+  expect(standingOf(small.booking(id))).toEqual({ kind: 'kept', amount: 30_000 });
   small.apply(undoLastStatus(id, 'Cancelled'));
   expect(standingOf(small.booking(id))).toEqual({ kind: 'balance', amount: 56_000 });
 });

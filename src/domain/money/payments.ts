@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { paidOn, standingFrom, type Standing } from './pricing';
+import { takesPayments } from './entries';
+import { paidOn } from './pricing';
 import { withoutRecord, withRecord } from '../arrays/edit';
 import { updateBooking } from '../bookings/update';
 import { paymentSchema, type Booking, type Payment } from '../schema/records';
 import { typedMoney, typedOptional } from '../schema/typed';
 import { Refusal } from '../shop/refusal';
 import type { Change } from '../shop/shop';
-import { moneyAsTyped } from '../values/format';
 
 export const paymentFormSchema = z.object({
   id: z.string(),
@@ -15,16 +15,9 @@ export const paymentFormSchema = z.object({
   note: typedOptional(paymentSchema.shape.note),
 });
 
-export type PaymentValues = z.input<typeof paymentFormSchema>;
 export type PaymentInput = Pick<Payment, 'id' | 'amount' | 'note'>;
 
-export function paymentValues(id: string, saved?: Payment): PaymentValues {
-  return { id, amount: saved ? moneyAsTyped(saved.amount) : '', note: saved?.note ?? '' };
-}
-
-export function takesPayments({ status }: Pick<Booking, 'status'>): boolean {
-  return status !== 'Cancelled';
-}
+export { takesPayments };
 
 /** Adds the payment, or corrects the one with its id, which keeps its time. */
 export function withPayment(booking: Booking, input: PaymentInput, now: string): Booking {
@@ -39,14 +32,6 @@ export function withPayment(booking: Booking, input: PaymentInput, now: string):
 /** What the booking has received apart from one payment, which a form is adding or correcting. */
 export function paidApartFrom(booking: Booking, paymentId: string): number {
   return paidOn({ payments: withoutRecord(booking.payments, paymentId) });
-}
-
-/** Where the money would stand if the amount as typed were saved. */
-export function standingWith(booking: Booking, id: string, typed: string): Standing | undefined {
-  const amount = paymentFormSchema.shape.amount.safeParse(typed).data;
-  if (amount === undefined) return undefined;
-  const paid = paidApartFrom(booking, id) + amount;
-  return standingFrom(booking.priceSnapshot.total, paid, !takesPayments(booking));
 }
 
 export function savePayment(bookingId: string, input: PaymentInput): Change {

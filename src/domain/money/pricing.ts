@@ -1,3 +1,4 @@
+import { figuresFrom, standingOf, type Standing } from './bill';
 import type { Booking, BookingItem, BookingService } from '../schema/records';
 
 export type ItemPrice = Pick<BookingItem, 'quantity' | 'packagePrice'>;
@@ -31,19 +32,9 @@ export function balanceOf(booking: Booking): number {
   return booking.priceSnapshot.total - paidOn(booking);
 }
 
-/** Where a booking's money stands. Nothing is due on a cancelled one, which keeps what it received. */
-export interface Standing {
-  kind: 'balance' | 'excess' | 'received';
-  amount: number;
-}
+export { standingOf, type Standing };
 
 export function standingFrom(total: number, paid: number, cancelled: boolean): Standing {
-  if (cancelled) return { kind: 'received', amount: paid };
-  return paid > total
-    ? { kind: 'excess', amount: paid - total }
-    : { kind: 'balance', amount: total - paid };
-}
-
-export function standingOf(booking: Booking): Standing {
-  return standingFrom(booking.priceSnapshot.total, paidOn(booking), booking.status === 'Cancelled');
+  const status = cancelled ? 'Cancelled' : 'Booked';
+  return figuresFrom(total, { status, payments: [{ amount: paid }] }).standing;
 }

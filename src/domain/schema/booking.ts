@@ -33,7 +33,7 @@ export const bookingItemSchema = field.record({
   packageName: field.optionalText('Package name', LIMITS.name),
   /** The price was typed for this booking, so no change of quantity or list price moves it. */
   priceAgreed: field.optional(field.flag('Agreed price')),
-  /** How many of the pieces the customer has already taken. */
+  /** The pieces taken ahead of the rest. The last hand-over leaves it alone: Collected means all. */
   given: field.optional(field.wholeNumber('Pieces given', 1, LIMITS.quantity)),
   tailor: field.optionalText('Tailor', LIMITS.name),
   wearer: wearerField,
@@ -56,6 +56,8 @@ const moneyEntry = {
   /** Absent where it was not noted. */
   method: field.optional(field.oneOf('Method', METHODS)),
   note: field.optionalText('Payment note', LIMITS.line),
+  /** It was entered for an earlier day, so its time of day means nothing. */
+  dayOnly: field.optional(field.flag('Day only')),
 };
 
 export const paymentSchema = field.record({
@@ -66,6 +68,27 @@ export const paymentSchema = field.record({
 export const moneyReturnSchema = field.record({
   ...moneyEntry,
   returnedAt: field.instant('Return time'),
+});
+
+const statusChangeSchema = field.record({
+  status,
+  at: field.instant('Status time'),
+  /** Nobody marked this stage: the booking went through it on the way to a later one. */
+  passedOver: field.optional(field.flag('Passed over')),
+  byUndo: field.optional(field.flag('By undo')),
+});
+
+/** All that the latest move did, so that Undo can take it back as one. */
+const lastMoveSchema = field.record({
+  from: status,
+  paymentId: field.optional(field.id('Payment id')),
+  returnId: field.optional(field.id('Return id')),
+  /** Present if the move gave a discount. */
+  discountBefore: field.optional(field.money('Earlier discount')),
+  /** Present if the move handed over only some pieces, and so left the status as it was. */
+  pieces: field.optional(
+    field.listOf('items', field.record({ itemId: field.id('Item id'), quantity }), LIMITS.items),
+  ),
 });
 
 export const bookingSchema = field.record({
@@ -84,11 +107,9 @@ export const bookingSchema = field.record({
   ),
   createdAt: field.instant('Creation time'),
   updatedAt: field.instant('Update time'),
-  statusHistory: field.listOf(
-    'status changes',
-    field.record({ status, at: field.instant('Status time') }),
-    LIMITS.statusChanges,
-  ),
+  statusHistory: field.listOf('status changes', statusChangeSchema, LIMITS.statusChanges),
+  /** Absent when there is nothing to undo. */
+  lastMove: field.optional(lastMoveSchema),
   items: field
     .listOf('items', bookingItemSchema, LIMITS.items)
     .min(1, 'A booking needs at least one item'),
@@ -105,6 +126,8 @@ export type BookingItem = z.infer<typeof bookingItemSchema>;
 export type BookingService = z.infer<typeof bookingServiceSchema>;
 export type Payment = z.infer<typeof paymentSchema>;
 export type MoneyReturn = z.infer<typeof moneyReturnSchema>;
+export type StatusChange = z.infer<typeof statusChangeSchema>;
+export type LastMove = z.infer<typeof lastMoveSchema>;
 export type Method = (typeof METHODS)[number];
 export type Booking = z.infer<typeof bookingSchema>;
 export type Status = Booking['status'];

@@ -9,13 +9,15 @@ function paisePart(paise: number): string {
   return paise % 100 === 0 ? '' : `.${String(paise % 100).padStart(2, '0')}`;
 }
 
-/** Paise as "₹1,23,750" or "₹649.50". */
+/** Paise as "₹1,23,750", "₹649.50" or "-₹150.50". */
 export function formatMoney(paise: number, symbol: string): string {
+  if (paise < 0) return `-${formatMoney(-paise, symbol)}`;
   return `${symbol}${groupDigits(Math.floor(paise / 100))}${paisePart(paise)}`;
 }
 
-/** Paise as the text of a form field: "649.50". */
+/** Paise as the text of a form field or a spreadsheet's cell: "649.50". */
 export function moneyAsTyped(paise: number): string {
+  if (paise < 0) return `-${moneyAsTyped(-paise)}`;
   return `${Math.floor(paise / 100)}${paisePart(paise)}`;
 }
 
