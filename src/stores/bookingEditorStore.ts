@@ -2,9 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { createFormControl } from 'react-hook-form';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { isCustomisation } from '@/domain/editor/customisations';
 import { estimateOf, type Estimate } from '@/domain/editor/estimate';
 import { bookingFormSchema } from '@/domain/editor/problems';
-import { CUSTOMISATIONS, type BookingValues } from '@/domain/editor/values';
+import type { BookingValues } from '@/domain/editor/values';
 
 import type { AppStores } from './appStores';
 
@@ -101,7 +102,7 @@ export function createBookingEditorStore(
       const openItemId = form.getValues('items')[Number(position)]?.id;
       store.setState({
         openItemId,
-        customisationsOpen: CUSTOMISATIONS.includes(name),
+        customisationsOpen: isCustomisation(name),
         itemToShow: undefined,
       });
     },

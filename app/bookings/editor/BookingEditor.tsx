@@ -38,7 +38,7 @@ export function BookingEditor({ opening }: { opening: EditorOpening }): ReactEle
 
   const saving = useSaveForm<BookingValues, BookingValues>(form, {
     schema: editor.schema,
-    change: saveBooking,
+    change: (values) => saveBooking(values, opening.isNew ? undefined : opening.values),
     confirmation: 'Booking saved',
     reveal: editor.unfold,
     mayProceed: (values) => {

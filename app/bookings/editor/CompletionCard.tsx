@@ -7,8 +7,7 @@ import { DateField } from '@/components/form/DateField';
 import { TextField } from '@/components/form/TextField';
 import { Row } from '@/components/layout';
 import { Warning } from '@/components/Notice';
-import { dueDateWarning, trialDateWarning } from '@/domain/editor/dueDate';
-import { dueDateChoices } from '@/domain/editor/values';
+import { dueDateChoices, dueDateWarning, trialDateWarning } from '@/domain/editor/dueDate';
 import { useToday } from '@/hooks/useStores';
 
 import { useEditor, useSavedBooking } from './editorContext';

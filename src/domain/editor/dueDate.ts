@@ -1,5 +1,25 @@
 import { bookingSchema, type Booking } from '../schema/records';
-import { dayOfInstant, formatDay, formatDayWithWeekday, type Day } from '../values/dates';
+import {
+  dayOfInstant,
+  daysAfter,
+  formatDay,
+  formatDayWithWeekday,
+  type Day,
+} from '../values/dates';
+
+export function usualDueDate(today: Day): Day {
+  return daysAfter(today, 7);
+}
+
+export function dueDateChoices(today: Day): { label: string; day: Day }[] {
+  return [
+    { label: 'Today', day: today },
+    { label: 'Tomorrow', day: daysAfter(today, 1) },
+    { label: 'In 3 days', day: daysAfter(today, 3) },
+    { label: 'In a week', day: usualDueDate(today) },
+    { label: 'In 2 weeks', day: daysAfter(today, 14) },
+  ];
+}
 
 /** A browser's date field passes through days such as year 2 while one is being typed. */
 function isReadable(dueDate: string): boolean {

@@ -230,8 +230,7 @@ test('the live estimate equals the saved total and an independent sum, also afte
           else small.editPrice('extraServices', values.serviceId, { price: each.laterPrice });
           const count = each.laterQuantity ?? each.quantity;
           values.quantity = `${count}`;
-          expected +=
-            BigInt(count) * BigInt(count === each.quantity ? each.price : each.laterPrice);
+          expected += BigInt(count) * BigInt(count <= each.quantity ? each.price : each.laterPrice);
         });
         check(second, expected);
       },

@@ -1,5 +1,5 @@
 import { typedAdvance } from './fields';
-import { readItem, readService, type LineReading, type PricedLine } from './lines';
+import { isPriced, readItem, readService, type LineReading } from './lines';
 import type { BookingLines, BookingValues } from './values';
 import { paidApartFrom, takesPayments } from '../money/payments';
 import { standingFrom, totalOf, type Standing } from '../money/pricing';
@@ -13,10 +13,6 @@ export interface Estimate {
   standing: Standing;
   /** A line, or the amount received, cannot be read yet and is left out. */
   incomplete: boolean;
-}
-
-function isPriced(reading: LineReading): reading is PricedLine {
-  return 'price' in reading;
 }
 
 export function estimateOf(values: BookingValues, shop: Shop): Estimate {

@@ -1,10 +1,10 @@
 import type { z } from 'zod';
 
 import { customerFormSchema } from '../customers/form';
-import { money } from '../schema/fields';
+import { money, requiredText } from '../schema/fields';
 import { LIMITS } from '../schema/limits';
 import { bookingItemSchema, bookingSchema, paymentSchema } from '../schema/records';
-import { typedMeasure, typedMeasureOrBlank, typedMoneyOrBlank } from '../schema/typed';
+import { typedMeasure, typedMeasureOrBlank, typedMoney, typedMoneyOrBlank } from '../schema/typed';
 import { readMeasure } from '../values/typedNumber';
 
 // How the editor's text becomes values, by the records' own field rules.
@@ -24,16 +24,34 @@ export const typedAdvance = typedMoneyOrBlank
   .transform((paise) => paise ?? 0)
   .pipe(money('Amount'));
 
+/** What an item saves beside its garment, package, price and quantity. */
 export const itemDetailsSchema = bookingItemSchema
-  .omit({ bookingId: true, garmentTypeId: true, packageId: true, packagePrice: true })
+  .pick({
+    fabric: true,
+    design: true,
+    collar: true,
+    cuff: true,
+    buttonFitting: true,
+    sizeAdjustment: true,
+    sleeveAlteration: true,
+    fabricMetres: true,
+    tailor: true,
+    itemNotes: true,
+  })
   .extend({
-    quantity: typedQuantity,
     fabricMetres: typedMeasureOrBlank.pipe(
       bookingItemSchema.shape.fabricMetres as z.ZodType<number | undefined, number | undefined>,
     ),
   });
 
-export const newCustomerSchema = customerFormSchema.pick({ name: true, phone: true });
+export const typedAgreedPrice = typedMoney('Agreed price', money('Agreed price'));
+export const typedWork = requiredText('Work to be done', LIMITS.name);
+
+export const newCustomerSchema = customerFormSchema.pick({
+  name: true,
+  phone: true,
+  altPhone: true,
+});
 
 export const bookingDetailsSchema = bookingSchema
   .pick({ dueDate: true, dueTime: true, trialDate: true, completionNotes: true })

@@ -1,74 +1,103 @@
-import { typedQuantity } from './fields';
+import type { z } from 'zod';
+
+import { typedAgreedPrice, typedQuantity, typedWork } from './fields';
+import { isOneOff, packageObstacle, fitsGarment } from './offers';
 import type { ItemValues, ServiceValues } from './values';
-import type { Booking, GarmentType, StitchingPackage } from '../schema/records';
+import type { Booking, BookingItem, GarmentType, StitchingPackage } from '../schema/records';
 import { findRecord } from '../shop/lookup';
 import type { Shop } from '../shop/shop';
 
-// What one line of the editor costs. A saved line keeps its copied price until its package, garment
-// type or quantity differs from what was saved; every other line takes today's price.
+export { fitsGarment };
 
-export interface PricedLine {
+// What one line of the editor costs. A typed price holds whatever else changes. Otherwise a saved
+// line keeps its price until it takes another package or garment, or more pieces.
+
+interface Offer {
   name: string;
-  quantity: number;
   price: number;
-  /** The saved price, when this line has just been given another. */
+}
+
+export interface PricedLine extends Offer {
+  quantity: number;
+  agreed?: true;
+  /** The saved price, when this line has just been given the list's. */
   priceWas?: number;
 }
 
 export interface LineProblem {
-  field: 'garmentTypeId' | 'packageId' | 'serviceId' | 'quantity';
+  field: keyof ItemValues | keyof ServiceValues;
   problem: string;
 }
 
 export type LineReading = PricedLine | LineProblem;
 
-export function fitsGarment(offer: StitchingPackage, garmentTypeId: string): boolean {
-  return offer.garmentTypeId === undefined || offer.garmentTypeId === garmentTypeId;
+export function isPriced(reading: LineReading): reading is PricedLine {
+  return 'price' in reading;
 }
 
-function priced(
-  offer: { name: string; price: number },
-  typed: string,
-  saved: { name: string; price: number; quantity: number; sameGarment: boolean } | undefined,
-): LineReading {
-  const parsed = typedQuantity.safeParse(typed);
-  if (!parsed.success) {
-    return { field: 'quantity', problem: parsed.error.issues[0]?.message ?? parsed.error.message };
-  }
-  const quantity = parsed.data;
-  if (saved?.sameGarment && saved.quantity === quantity) {
-    return { name: saved.name, quantity, price: saved.price };
-  }
+function problemAt(field: LineProblem['field'], error: z.ZodError): LineProblem {
+  return { field, problem: error.issues[0]?.message ?? error.message };
+}
+
+/** `held` is how many pieces the saved price still covers. */
+function listPriced(offer: Offer, quantity: number, saved?: Offer & { held: number }): PricedLine {
+  if (saved && quantity <= saved.held) return { name: saved.name, quantity, price: saved.price };
   const priceWas = saved?.price === offer.price ? undefined : saved?.price;
   return { name: offer.name, quantity, price: offer.price, priceWas };
 }
 
-export function readItem(line: ItemValues, shop: Shop, booking: Booking | undefined): LineReading {
-  const saved = booking?.items.find(({ id }) => id === line.id);
-  const sameGarment = saved?.garmentTypeId === line.garmentTypeId;
-  const samePackage = saved?.packageId === line.packageId;
+function agreed(name: string, quantity: number, typedPrice: string): LineReading {
+  const price = typedAgreedPrice.safeParse(typedPrice);
+  if (!price.success) return problemAt('agreedPrice', price.error);
+  return { name, quantity, price: price.data, agreed: true };
+}
 
+export function savedItem(
+  { id }: { id: string },
+  booking: Booking | undefined,
+): BookingItem | undefined {
+  return booking?.items.find((item) => item.id === id);
+}
+
+function chosenOffer(
+  line: ItemValues,
+  shop: Shop,
+  saved: BookingItem | undefined,
+): Offer | LineProblem {
   const garment = findRecord(shop, 'garmentTypes', line.garmentTypeId);
   if (!garment) return { field: 'garmentTypeId', problem: 'Choose a garment type' };
-  if (!garment.active && !sameGarment) {
+  if (!garment.active && saved?.garmentTypeId !== garment.id) {
     return { field: 'garmentTypeId', problem: `${garment.name} is inactive. Choose another type` };
+  }
+  if (isOneOff(line)) {
+    const work = typedWork.safeParse(line.work);
+    return work.success ? { name: work.data, price: 0 } : problemAt('work', work.error);
   }
   const offer = findRecord(shop, 'stitchingPackages', line.packageId);
   if (!offer) return { field: 'packageId', problem: 'Choose a package' };
-  if (!offer.active && !samePackage) {
-    return { field: 'packageId', problem: `${offer.name} is inactive. Choose another package` };
-  }
-  if (!fitsGarment(offer, garment.id) && !(sameGarment && samePackage)) {
-    return {
-      field: 'packageId',
-      problem: `${offer.name} is not for ${garment.name}. Choose another`,
-    };
-  }
-  const kept =
-    saved && samePackage
-      ? { name: offer.name, price: saved.packagePrice, quantity: saved.quantity, sameGarment }
-      : undefined;
-  return priced(offer, line.quantity, kept);
+  const problems = {
+    inactive: `${offer.name} is inactive. Choose another package`,
+    misfit: `${offer.name} is not for ${garment.name}. Choose another`,
+  };
+  const obstacle = packageObstacle(offer, garment.id, saved);
+  return obstacle ? { field: 'packageId', problem: problems[obstacle] } : offer;
+}
+
+export function readItem(line: ItemValues, shop: Shop, booking: Booking | undefined): LineReading {
+  const saved = savedItem(line, booking);
+  const offer = chosenOffer(line, shop, saved);
+  if ('problem' in offer) return offer;
+  const quantity = typedQuantity.safeParse(line.quantity);
+  if (!quantity.success) return problemAt('quantity', quantity.error);
+  if (isOneOff(line)) return agreed(offer.name, quantity.data, line.agreedPrice);
+
+  const before = saved?.packageId === line.packageId ? saved : undefined;
+  const name = before?.packageName ?? offer.name;
+  if (line.agreedPrice.trim() !== '') return agreed(name, quantity.data, line.agreedPrice);
+  if (!before) return listPriced(offer, quantity.data);
+  const holds = before.garmentTypeId === line.garmentTypeId && !before.priceAgreed;
+  const held = holds ? before.quantity : 0;
+  return listPriced(offer, quantity.data, { name, price: before.packagePrice, held });
 }
 
 export function readService(
@@ -82,7 +111,9 @@ export function readService(
   if (!offer.active && !saved) {
     return { field: 'serviceId', problem: `${offer.name} is inactive. Remove it` };
   }
-  return priced(offer, line.quantity, saved && { ...saved, sameGarment: true });
+  const quantity = typedQuantity.safeParse(line.quantity);
+  if (!quantity.success) return problemAt('quantity', quantity.error);
+  return listPriced(offer, quantity.data, saved && { ...saved, held: saved.quantity });
 }
 
 type Choice = Pick<ItemValues, 'id' | 'garmentTypeId' | 'packageId'>;

@@ -43,7 +43,7 @@ test('saving one form twice makes one booking, one customer and one payment', ()
   const form = small.form({
     customerId: '',
     addingCustomer: true,
-    newCustomer: { name: 'सुनीता', phone: '+91 (90000) 11-122' },
+    newCustomer: { name: 'सुनीता', phone: '+91 (90000) 11-122', altPhone: '' },
     amount: '300',
   });
   small.save(form);
@@ -203,9 +203,13 @@ test.each([
 test('the new-customer fields open when nobody matches, and keep what was typed into them', () => {
   expect(afterCustomerQuery(small.form(), 'Ash', small.shop).addingCustomer).toBe(false);
   expect(afterCustomerQuery(small.form(), 'Leela', small.shop).addingCustomer).toBe(true);
-  const before = { customerQuery: '981112233', newCustomer: { name: 'Leela', phone: '981112233' } };
+  const before = {
+    customerQuery: '981112233',
+    newCustomer: { name: 'Leela', phone: '981112233', altPhone: '' },
+  };
   expect(afterCustomerQuery(before, '9811122334', small.shop).newCustomer).toEqual({
     name: 'Leela',
     phone: '9811122334',
+    altPhone: '',
   });
 });

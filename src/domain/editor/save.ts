@@ -1,11 +1,14 @@
 import { bookingDetailsSchema, itemDetailsSchema, newCustomerSchema } from './fields';
-import { readItem, readService, type LineReading, type PricedLine } from './lines';
+import { readItem, readService, savedItem, type LineReading, type PricedLine } from './lines';
+import { isOneOff } from './offers';
 import { bookingProblems } from './problems';
+import { rebased } from './rebase';
 import type { BookingValues } from './values';
 import { withRecord } from '../arrays/edit';
 import { saveCustomer } from '../customers/form';
 import { withPayment } from '../money/payments';
 import { totalOf } from '../money/pricing';
+import { ONE_OFF_PACKAGE } from '../prices/oneOff';
 import type { Booking, BookingItem, BookingService } from '../schema/records';
 import { findRecord } from '../shop/lookup';
 import { Refusal } from '../shop/refusal';
@@ -21,13 +24,21 @@ function linesOf(
   shop: Shop,
   saved: Booking | undefined,
 ): Pick<Booking, 'items' | 'services' | 'priceSnapshot'> {
-  const items = values.items.map((line): BookingItem => ({
-    ...itemDetailsSchema.parse(line),
-    bookingId: values.id,
-    garmentTypeId: line.garmentTypeId,
-    packageId: line.packageId,
-    packagePrice: priceOf(readItem(line, shop, saved)).price,
-  }));
+  const items = values.items.map((line): BookingItem => {
+    const { name, price, quantity, agreed } = priceOf(readItem(line, shop, saved));
+    return {
+      ...savedItem(line, saved),
+      ...itemDetailsSchema.parse(line),
+      id: line.id,
+      bookingId: values.id,
+      garmentTypeId: line.garmentTypeId,
+      packageId: line.packageId,
+      packageName: name,
+      packagePrice: price,
+      priceAgreed: agreed,
+      quantity,
+    };
+  });
   const services = values.services.map((line): BookingService => {
     const { name, price, quantity } = priceOf(readService(line, shop, saved));
     return { id: line.id, bookingId: values.id, serviceId: line.serviceId, name, price, quantity };
@@ -35,17 +46,24 @@ function linesOf(
   return { items, services, priceSnapshot: totalOf(items, services) };
 }
 
+function packagesNeededBy({ items }: BookingValues, shop: Shop): Partial<Shop> {
+  return items.some(isOneOff) && !findRecord(shop, 'stitchingPackages', ONE_OFF_PACKAGE.id)
+    ? { stitchingPackages: [...shop.stitchingPackages, ONE_OFF_PACKAGE] }
+    : {};
+}
+
 /**
- * Creates or updates a booking, with its new customer and its payment, as one change. The number,
- * status and earlier payments come from the latest records, never from the form.
+ * Creates or updates a booking, with its new customer and its payment, as one change. Whatever the
+ * form does not hold, or still holds as it `opened`, comes from the latest record.
  */
-export function saveBooking(values: BookingValues): Change {
+export function saveBooking(typed: BookingValues, opened?: BookingValues): Change {
   return (shop, context) => {
     const { now, today } = context;
+    const saved = findRecord(shop, 'bookings', typed.id);
+    const values = saved && opened ? rebased(typed, opened, saved) : typed;
     const [problem] = bookingProblems(values, shop, today);
     if (problem) throw new Refusal(problem.message, problem.path.join('.'));
 
-    const saved = findRecord(shop, 'bookings', values.id);
     const known = findRecord(shop, 'customers', values.customerId);
     const { amount, paymentNote, ...details } = bookingDetailsSchema.parse(values);
     const number = shop.settings.nextBookingNumber;
@@ -72,6 +90,7 @@ export function saveBooking(values: BookingValues): Change {
           shop,
           context,
         )),
+      ...packagesNeededBy(values, shop),
       ...(!saved && { settings: { ...shop.settings, nextBookingNumber: number + 1 } }),
       bookings: withRecord(
         shop.bookings,

@@ -1,42 +1,54 @@
 import { z } from 'zod';
 
+import { usualDueDate } from './dueDate';
+import { ONE_OFF_PACKAGE } from '../prices/oneOff';
 import type { Booking, BookingItem, BookingService } from '../schema/records';
 import type { ChangeContext } from '../shop/shop';
-import { daysAfter, type Day } from '../values/dates';
-import { formatMeasure } from '../values/format';
-import { joinPresent } from '../values/text';
+import { formatMeasure, moneyAsTyped } from '../values/format';
 
-const text = z.string();
+// Every field but an id has a blank to fall back on, so a draft from before it existed still opens.
+const text = z.string().catch('');
+const flag = z.boolean().catch(false);
 
+/** A field that has the name and type of a saved item's field is filled from it. */
 const itemValuesSchema = z.object({
-  id: text,
+  id: z.string(),
   garmentTypeId: text,
   packageId: text,
+  /** The user has not tapped this package, so another garment gets a fresh choice. */
+  packageChosenByApp: flag,
+  /** What a one-off job is. */
+  work: text,
+  /** Blank for the package's price. */
+  agreedPrice: text,
+  /** What was agreed on the booking that this line repeats, in paise. */
+  priceLastTime: z.number().nullable().catch(null),
   quantity: text,
   fabric: text,
   design: text,
   collar: text,
   cuff: text,
-  buttonFitting: z.boolean(),
+  buttonFitting: flag,
   sizeAdjustment: text,
   sleeveAlteration: text,
   fabricMetres: text,
+  tailor: text,
   itemNotes: text,
 });
 
-const serviceValuesSchema = z.object({ id: text, serviceId: text, quantity: text });
+const serviceValuesSchema = z.object({ id: z.string(), serviceId: text, quantity: text });
 
 /** The editor's contents exactly as typed, in the order of the screen. A draft stores the same. */
 export const bookingValuesSchema = z.object({
   // Made when the form opens, so that saving twice writes the same records twice.
-  id: text,
-  paymentId: text,
-  newCustomerId: text,
+  id: z.string(),
+  paymentId: z.string(),
+  newCustomerId: z.string(),
 
   customerId: text,
   customerQuery: text,
-  addingCustomer: z.boolean(),
-  newCustomer: z.object({ name: text, phone: text }),
+  addingCustomer: flag,
+  newCustomer: z.object({ name: text, phone: text, altPhone: text }),
   items: z.array(itemValuesSchema),
   services: z.array(serviceValuesSchema),
   dueDate: text,
@@ -55,34 +67,15 @@ export type BookingLines = Pick<BookingValues, 'items' | 'services'>;
 
 type FormContext = Pick<ChangeContext, 'today' | 'newId'>;
 
-const USUAL_DAYS_TO_DUE = 7;
-
-export function dueDateChoices(today: Day): { label: string; day: Day }[] {
-  return [
-    { label: 'Today', day: today },
-    { label: 'Tomorrow', day: daysAfter(today, 1) },
-    { label: 'In 3 days', day: daysAfter(today, 3) },
-    { label: 'In a week', day: daysAfter(today, USUAL_DAYS_TO_DUE) },
-    { label: 'In 2 weeks', day: daysAfter(today, 14) },
-  ];
-}
-
 export function itemValues(id: string, item?: BookingItem): ItemValues {
-  return {
+  return itemValuesSchema.parse({
+    ...item,
     id,
-    garmentTypeId: item?.garmentTypeId ?? '',
-    packageId: item?.packageId ?? '',
+    work: item?.packageId === ONE_OFF_PACKAGE.id && item.packageName,
+    agreedPrice: item?.priceAgreed && moneyAsTyped(item.packagePrice),
     quantity: String(item?.quantity ?? 1),
-    fabric: item?.fabric ?? '',
-    design: item?.design ?? '',
-    collar: item?.collar ?? '',
-    cuff: item?.cuff ?? '',
-    buttonFitting: item?.buttonFitting ?? false,
-    sizeAdjustment: item?.sizeAdjustment ?? '',
-    sleeveAlteration: item?.sleeveAlteration ?? '',
-    fabricMetres: item?.fabricMetres === undefined ? '' : formatMeasure(item.fabricMetres),
-    itemNotes: item?.itemNotes ?? '',
-  };
+    fabricMetres: item?.fabricMetres !== undefined && formatMeasure(item.fabricMetres),
+  });
 }
 
 export function serviceValues(
@@ -92,66 +85,54 @@ export function serviceValues(
   return { id, serviceId: line.serviceId, quantity: String(line.quantity) };
 }
 
-/** The fields that fold away behind `customisationSummary`. */
-export const CUSTOMISATIONS: readonly string[] = [
-  'collar',
-  'cuff',
-  'buttonFitting',
-  'sizeAdjustment',
-  'sleeveAlteration',
-  'fabricMetres',
-  'itemNotes',
-] satisfies (keyof ItemValues)[];
+type FormIds = Pick<BookingValues, 'paymentId' | 'newCustomerId'>;
 
-export function customisationSummary(item: ItemValues): string {
-  const named = (typed: string, noun: string): string => typed.trim() && `${typed.trim()} ${noun}`;
-  return joinPresent([
-    named(item.collar, 'collar'),
-    named(item.cuff, 'cuff'),
-    item.buttonFitting && 'Button fitting',
-    item.sizeAdjustment.trim(),
-    item.sleeveAlteration.trim(),
-    named(item.fabricMetres, 'm'),
-    item.itemNotes.trim(),
-  ]);
-}
-
-/** Whether nothing has been chosen or typed in these lines yet. */
-export function areLinesBlank({ items, services }: BookingLines): boolean {
-  const blank = itemValues('');
-  const fields = itemValuesSchema.keyof().exclude(['id']).options;
-  return (
-    services.length === 0 &&
-    items.every((item) => fields.every((name) => item[name] === blank[name]))
-  );
+export function savedValues(saved: Booking, { paymentId, newCustomerId }: FormIds): BookingValues {
+  return bookingValuesSchema.parse({
+    ...saved,
+    paymentId,
+    newCustomerId,
+    newCustomer: {},
+    items: saved.items.map((item) => itemValues(item.id, item)),
+    services: saved.services.map((line) => serviceValues(line.id, line)),
+  });
 }
 
 /** The form for a saved booking or, without one, for a new booking. */
 export function bookingValues({ today, newId }: FormContext, saved?: Booking): BookingValues {
-  return {
-    id: saved?.id ?? newId(),
+  if (saved) return savedValues(saved, { paymentId: newId(), newCustomerId: newId() });
+  return bookingValuesSchema.parse({
+    id: newId(),
     paymentId: newId(),
     newCustomerId: newId(),
-    customerId: saved?.customerId ?? '',
-    customerQuery: '',
-    addingCustomer: false,
-    newCustomer: { name: '', phone: '' },
-    items: saved?.items.map((item) => itemValues(item.id, item)) ?? [itemValues(newId())],
-    services: saved?.services.map((line) => serviceValues(line.id, line)) ?? [],
-    dueDate: saved?.dueDate ?? daysAfter(today, USUAL_DAYS_TO_DUE),
-    dueTime: saved?.dueTime ?? '',
-    trialDate: saved?.trialDate ?? '',
-    completionNotes: saved?.completionNotes ?? '',
-    amount: '',
-    paymentNote: '',
-    notes: saved?.notes ?? '',
-  };
+    newCustomer: {},
+    items: [itemValues(newId())],
+    services: [],
+    dueDate: usualDueDate(today),
+  });
+}
+
+/** Form values are plain data, with their fields always in one order. */
+export function areSameValues<Values>(one: Values, other: Values): boolean {
+  return JSON.stringify(one) === JSON.stringify(other);
+}
+
+/** Whether nothing has been chosen or typed in these lines yet. */
+export function areLinesBlank({ items, services }: BookingLines): boolean {
+  return services.length === 0 && items.every((item) => areSameValues(item, itemValues(item.id)));
+}
+
+function repeatedItem(item: BookingItem, id: string): ItemValues {
+  const line = { ...itemValues(id, item), tailor: '' };
+  // A one-off job has no list price to go back to.
+  if (!item.priceAgreed || item.packageId === ONE_OFF_PACKAGE.id) return line;
+  return { ...line, agreedPrice: '', priceLastTime: item.packagePrice };
 }
 
 /** A booking's items and services as new lines, which therefore take today's prices. */
 export function repeatedLines(booking: Booking, newId: () => string): BookingLines {
   return {
-    items: booking.items.map((item) => itemValues(newId(), item)),
+    items: booking.items.map((item) => repeatedItem(item, newId())),
     services: booking.services.map((line) => serviceValues(newId(), line)),
   };
 }

@@ -6,7 +6,7 @@ import { TextField } from '@/components/form/TextField';
 import { ToggleField } from '@/components/form/ToggleField';
 import { Rule } from '@/components/layout';
 import { Caption, Text } from '@/components/Text';
-import { customisationSummary } from '@/domain/editor/values';
+import { customisationSummary } from '@/domain/editor/customisations';
 
 import { useEditor, useEditorState } from '../editorContext';
 import { SuggestingField } from './SuggestingField';

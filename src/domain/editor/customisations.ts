@@ -1,0 +1,35 @@
+import type { ItemValues } from './values';
+import { formatMeasure } from '../values/format';
+import { joinPresent } from '../values/text';
+import { readMeasure } from '../values/typedNumber';
+
+/** "Mandarin" and "Mandarin collar" both read "Mandarin collar". */
+function withNoun(typed: string, noun: string): string {
+  const text = typed.trim();
+  return text === '' || text.toLowerCase().includes(noun) ? text : `${text} ${noun}`;
+}
+
+function metres(typed: string): string {
+  const reading = readMeasure(typed);
+  return 'value' in reading ? `${formatMeasure(reading.value)} m` : typed.trim();
+}
+
+const SUMMARIES: { [Field in keyof ItemValues]?: (item: ItemValues) => string | false } = {
+  collar: ({ collar }) => withNoun(collar, 'collar'),
+  cuff: ({ cuff }) => withNoun(cuff, 'cuff'),
+  buttonFitting: ({ buttonFitting }) => buttonFitting && 'Button fitting',
+  sizeAdjustment: ({ sizeAdjustment }) => sizeAdjustment.trim(),
+  sleeveAlteration: ({ sleeveAlteration }) => sleeveAlteration.trim(),
+  fabricMetres: ({ fabricMetres }) => metres(fabricMetres),
+  tailor: ({ tailor }) => tailor.trim() && `Tailor: ${tailor.trim()}`,
+  itemNotes: ({ itemNotes }) => itemNotes.trim(),
+};
+
+/** Whether this field of an item folds away behind `customisationSummary`. */
+export function isCustomisation(field: string): boolean {
+  return field in SUMMARIES;
+}
+
+export function customisationSummary(item: ItemValues): string {
+  return joinPresent(Object.values(SUMMARIES).map((summary) => summary(item)));
+}
