@@ -22,6 +22,7 @@ import { FONT_FILES } from '@/theme/type';
 
 import { Navigator } from './Navigator';
 import { LaunchProblemScreen } from './recovery/LaunchProblemScreen';
+import { KitProvider } from './shared/KitProvider';
 
 const FONTS = { ...FONT_FILES, ...ICON_FONT };
 
@@ -40,20 +41,22 @@ export function App({ stores }: { stores: AppStores }): ReactElement {
       <StatusBar style="dark" />
       <SafeAreaProvider>
         <StoresContext value={stores}>
-          <KeyboardSpace>
-            <ErrorBoundary>
-              <PaperProvider theme={paperTheme}>
-                <BehindDialogs>
-                  {canDraw &&
-                    (phase.name === 'ready' ? (
-                      <Navigator />
-                    ) : (
-                      <LaunchProblemScreen phase={phase} />
-                    ))}
-                </BehindDialogs>
-              </PaperProvider>
-            </ErrorBoundary>
-          </KeyboardSpace>
+          <KitProvider>
+            <KeyboardSpace>
+              <ErrorBoundary>
+                <PaperProvider theme={paperTheme}>
+                  <BehindDialogs>
+                    {canDraw &&
+                      (phase.name === 'ready' ? (
+                        <Navigator />
+                      ) : (
+                        <LaunchProblemScreen phase={phase} />
+                      ))}
+                  </BehindDialogs>
+                </PaperProvider>
+              </ErrorBoundary>
+            </KeyboardSpace>
+          </KitProvider>
         </StoresContext>
         <TapShield />
         <Toasts />

@@ -101,6 +101,20 @@ export class App {
     await this.sees('All data erased');
   }
 
+  /** Makes the next save take two seconds, as on a cheap phone that is nearly full. */
+  async slowNextSave(): Promise<void> {
+    await this.page.evaluate(() => {
+      let pause: Promise<void> | undefined;
+      Object.defineProperty(IDBTransaction.prototype, 'oncomplete', {
+        configurable: true,
+        set(this: IDBTransaction, complete: () => void) {
+          if (this.mode === 'readwrite') pause ??= new Promise((end) => setTimeout(end, 2_000));
+          this.addEventListener('complete', () => void Promise.resolve(pause).then(complete));
+        },
+      });
+    });
+  }
+
   /** Makes the browser's storage refuse every write, or accept them again. */
   async setStorageFull(full: boolean): Promise<void> {
     await this.page.evaluate((refuse) => {

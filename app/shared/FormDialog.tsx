@@ -6,22 +6,26 @@ import { Button, ButtonRow } from '@/components/Button';
 import { DiscardDialog } from '@/components/ConfirmDialog';
 import { Dialog } from '@/components/Dialog';
 import { ErrorText } from '@/components/Notice';
-import type { Change } from '@/domain/shop/shop';
 import { capitalised } from '@/domain/values/text';
-import { useSaveForm } from '@/hooks/useSaveForm';
+import { useSaveForm, type SaveOptions } from '@/hooks/useSaveForm';
 import { useZodForm } from '@/hooks/useZodForm';
 
 import { ConfirmChange, type GuardedChange } from './ConfirmChange';
 
 interface Props<Values extends FieldValues, Output> {
   title: string;
-  /** "payment" gives "Save payment" and "Payment saved". */
-  noun: string;
+  noun?: string;
+  saveTitle?: string;
+  confirmation?: string;
   schema: z.ZodType<Output, Values>;
   firstValues: () => Values;
-  change: (output: Output) => Change;
+  change: SaveOptions<Output>['change'];
   /** Offered for a saved record that may be deleted. */
-  deletion?: Pick<GuardedChange, 'change' | 'message'>;
+  deletion?: Pick<GuardedChange, 'change' | 'message'> & {
+    button?: string;
+    title?: string;
+    confirmation?: string;
+  };
   onSaved?: (output: Output) => void;
   onClose: () => void;
   children: (control: Control<Values, unknown, Output>, save: () => void) => ReactNode;
@@ -31,14 +35,25 @@ interface Props<Values extends FieldValues, Output> {
 export function FormDialog<Values extends FieldValues, Output>(
   props: Props<Values, Output>,
 ): ReactElement {
-  const { title, noun, schema, firstValues, change, deletion, onSaved, onClose, children } = props;
+  const {
+    title,
+    noun = '',
+    schema,
+    firstValues,
+    change,
+    deletion,
+    onSaved,
+    onClose,
+    children,
+  } = props;
+  const { saveTitle = `Save ${noun}`, confirmation = `${capitalised(noun)} saved` } = props;
   const [asking, setAsking] = useState<'discard' | 'delete'>();
   const form = useZodForm(schema, firstValues);
   const { isDirty } = form.formState;
-  const { save, saving, failure } = useSaveForm(form, {
+  const { save, failure } = useSaveForm(form, {
     schema,
     change,
-    confirmation: `${capitalised(noun)} saved`,
+    confirmation,
     onSaved: (output) => {
       onSaved?.(output);
       onClose();
@@ -51,11 +66,11 @@ export function FormDialog<Values extends FieldValues, Output>(
   if (asking === 'delete' && deletion) {
     return (
       <ConfirmChange
-        {...deletion}
         title={`Delete this ${noun}?`}
         yes="Delete"
         no="Keep it"
         confirmation={`${capitalised(noun)} deleted`}
+        {...deletion}
         onDone={onClose}
         onClose={resume}
       />
@@ -70,14 +85,18 @@ export function FormDialog<Values extends FieldValues, Output>(
           <ErrorText message={failure} />
           <ButtonRow>
             <Button kind="secondary" title="Cancel" onPress={close} />
-            <Button title={`Save ${noun}`} disabled={saving} onPress={save} />
+            <Button title={saveTitle} onPress={save} />
           </ButtonRow>
         </>
       }
     >
       {children(form.control, save)}
       {deletion && (
-        <Button kind="danger" title={`Delete ${noun}`} onPress={() => setAsking('delete')} />
+        <Button
+          kind="danger"
+          title={deletion.button ?? `Delete ${noun}`}
+          onPress={() => setAsking('delete')}
+        />
       )}
     </Dialog>
   );

@@ -1,56 +1,83 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/Button';
 import { DiscardDialog } from '@/components/ConfirmDialog';
-import { Column } from '@/components/layout';
+import type { HeaderProps } from '@/components/Header';
+import { useIsShort } from '@/components/KeyboardSpace';
+import { Column, Row } from '@/components/layout';
 import { ErrorText } from '@/components/Notice';
 import { Scroller } from '@/components/Scroller';
+import { HeldAnswers, HeldFields } from '@/components/Writing';
 import type { LeaveGuard } from '@/hooks/useLeaveGuard';
 import type { Saving } from '@/hooks/useSaveForm';
+import { space } from '@/theme/measures';
 
 import { PushedScreen } from './PushedScreen';
 
-interface Props {
-  title: string;
-  subtitle?: string;
+interface Props extends Omit<HeaderProps, 'onBack'> {
   saveTitle: string;
   saving: Saving;
   guard: LeaveGuard;
-  /** Pinned above the Save button. */
+  /** Adds "Keep as draft" to the question on leaving. The screen closes after it. */
+  onKeepDraft?: () => void;
+  /** Pinned above the Save button, or beside it on a short screen. */
   summary?: ReactNode;
-  /** A second button, beside Save. */
+  /** A second button beside Save, which a short screen has no room for. */
   shortcut?: ReactNode;
   children: ReactNode;
 }
 
 /** A screen that is one form: Save is pinned, and leaving with changes asks first. */
-export function FormScreen({
-  title,
-  subtitle,
-  saveTitle,
-  saving,
-  guard,
-  summary,
-  shortcut,
-  children,
-}: Props): ReactElement {
+export function FormScreen(props: Props): ReactElement {
+  const { saveTitle, saving, guard, onKeepDraft, summary, shortcut, children, ...header } = props;
+  const isOneRow = useIsShort() && Boolean(summary);
+  const save = <Button title={saveTitle} onPress={saving.save} />;
+
+  function keepDraft(): void {
+    onKeepDraft?.();
+    guard.leave();
+  }
+
   return (
     <PushedScreen
-      title={title}
-      subtitle={subtitle}
+      {...header}
       footer={
-        <>
+        <HeldAnswers writing={saving.saving} style={styles.footer}>
           <ErrorText message={saving.failure} />
-          {summary}
-          <ButtonRow oneLine>
-            {shortcut && <Column>{shortcut}</Column>}
-            <Button title={saveTitle} disabled={saving.saving} onPress={saving.save} />
-          </ButtonRow>
-        </>
+          {isOneRow ? (
+            <Row>
+              <Column fill>{summary}</Column>
+              <Column style={styles.besideSummary}>{save}</Column>
+            </Row>
+          ) : (
+            <>
+              {summary}
+              <ButtonRow oneLine>
+                {shortcut && <Column>{shortcut}</Column>}
+                {save}
+              </ButtonRow>
+            </>
+          )}
+        </HeldAnswers>
       }
     >
-      <Scroller>{children}</Scroller>
-      {guard.asking && <DiscardDialog onDiscard={guard.discard} onStay={guard.stay} />}
+      <HeldFields writing={saving.saving} style={styles.fields}>
+        <Scroller>{children}</Scroller>
+      </HeldFields>
+      {guard.asking && (
+        <DiscardDialog
+          onDiscard={guard.discard}
+          onStay={guard.stay}
+          onKeepDraft={onKeepDraft && keepDraft}
+        />
+      )}
     </PushedScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { flex: 1 },
+  footer: { gap: space.tight },
+  besideSummary: { maxWidth: '36%' },
+});

@@ -12,15 +12,17 @@ export function PushedScreen(props: Omit<ScreenProps, 'onBack'>): ReactElement {
 }
 
 /** What Back leads to when a screen's record was deleted from a screen above it. */
-export function DeletedScreen({ noun }: { noun: string }): ReactElement {
+export function DeletedScreen({
+  noun,
+  title = `This ${noun} has been deleted`,
+}: {
+  noun?: string;
+  title?: string;
+}): ReactElement {
   return (
     <PushedScreen title="Deleted">
       <Scroller>
-        <EmptyState
-          icon="clear"
-          title={`This ${noun} has been deleted`}
-          line="Go back to carry on."
-        />
+        <EmptyState icon="clear" title={title} line="Go back to carry on." />
       </Scroller>
     </PushedScreen>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { corner, size, space } from '@/theme/measures';
@@ -8,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
+import { AnsweredContext } from './Writing';
 
 const TONES = {
   primary: 'card',
@@ -26,8 +27,13 @@ interface Props extends Pick<TappableProps, 'onPress' | 'label' | 'disabled'> {
 }
 
 export function Button({ title, kind = 'primary', icon, ...rest }: Props): ReactElement {
+  const disabled = useContext(AnsweredContext) || rest.disabled;
   return (
-    <Tappable {...rest} style={[styles.button, styles[kind], rest.disabled && styles.disabled]}>
+    <Tappable
+      {...rest}
+      disabled={disabled}
+      style={[styles.button, styles[kind], disabled && styles.disabled]}
+    >
       <Row style={styles.content}>
         {icon && <Icon name={icon} tone={TONES[kind]} />}
         <Text as="capitals" tone={TONES[kind]} style={styles.title}>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { corner, lift, space } from '@/theme/measures';
 import { palette } from '@/theme/palette';
 
-import { Row, Rule } from './layout';
+import { Divider, Row } from './layout';
 import { Tappable } from './Tappable';
 import { Caption, Heading } from './Text';
 
@@ -41,7 +41,7 @@ export function Divided({ children }: { children: ReactNode }): ReactElement {
     <>
       {Children.toArray(children).map((child, position) => (
         <Fragment key={(child as ReactElement).key}>
-          {position > 0 && <Rule />}
+          {position > 0 && <Divider />}
           {child}
         </Fragment>
       ))}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Button, ButtonRow } from './Button';
 import { Dialog } from './Dialog';
@@ -10,6 +10,8 @@ export interface Question {
   /** The words of the button that goes ahead, and of the one that does not. */
   yes: string;
   no: string;
+  /** A button for a gentler way out, above those two. */
+  otherwise?: ReactNode;
 }
 
 interface Props extends Question {
@@ -18,16 +20,27 @@ interface Props extends Question {
 }
 
 /** Asks before something is destroyed. */
-export function ConfirmDialog({ title, message, yes, no, onYes, onNo }: Props): ReactElement {
+export function ConfirmDialog({
+  title,
+  message,
+  yes,
+  no,
+  otherwise,
+  onYes,
+  onNo,
+}: Props): ReactElement {
   return (
     <Dialog
       title={title}
       onDismiss={onNo}
       actions={
-        <ButtonRow>
-          <Button kind="secondary" title={no} onPress={onNo} />
-          <Button kind="danger" title={yes} onPress={onYes} />
-        </ButtonRow>
+        <>
+          {otherwise}
+          <ButtonRow>
+            <Button kind="secondary" title={no} onPress={onNo} />
+            <Button kind="danger" title={yes} onPress={onYes} />
+          </ButtonRow>
+        </>
       }
     >
       <Text tone="softInk">{message}</Text>
@@ -35,19 +48,21 @@ export function ConfirmDialog({ title, message, yes, no, onYes, onNo }: Props): 
   );
 }
 
-export function DiscardDialog({
-  onDiscard,
-  onStay,
-}: {
+interface DiscardProps {
   onDiscard: () => void;
   onStay: () => void;
-}): ReactElement {
+  /** Offers to put the form aside, where that can be done. */
+  onKeepDraft?: () => void;
+}
+
+export function DiscardDialog({ onDiscard, onStay, onKeepDraft }: DiscardProps): ReactElement {
   return (
     <ConfirmDialog
       title="Discard changes?"
       message="What you have entered here has not been saved."
       yes="Discard"
       no="Keep editing"
+      otherwise={onKeepDraft && <Button title="Keep as draft" onPress={onKeepDraft} />}
       onYes={onDiscard}
       onNo={onStay}
     />

@@ -7,6 +7,7 @@ import { corner, size, space } from '@/theme/measures';
 
 import { Scroller } from './Scroller';
 import { Heading } from './Text';
+import { AnsweredContext, HeldAnswers, HeldFields, useIsWriting } from './Writing';
 
 const useOpenDialogs = create(() => ({ count: 0 }));
 
@@ -29,8 +30,9 @@ interface Props {
   children: ReactNode;
 }
 
-/** Open for as long as it is mounted. */
+/** Open for as long as it is mounted. While its change is being written it takes no other answer. */
 export function Dialog({ title, onDismiss, actions, children }: Props): ReactElement {
+  const writing = useIsWriting();
   // A layout effect, because it is also undone when the dialog's screen is frozen under another.
   useLayoutEffect(() => {
     // Otherwise the keys would go on typing into a field behind the dialog.
@@ -43,16 +45,20 @@ export function Dialog({ title, onDismiss, actions, children }: Props): ReactEle
     <Portal>
       <PaperDialog
         visible
-        dismissable={Boolean(onDismiss)}
+        dismissable={Boolean(onDismiss) && !writing}
         onDismiss={onDismiss}
         style={styles.dialog}
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.body}>
-          <Scroller>
-            <Heading as="headerTitle">{title}</Heading>
-            {children}
-          </Scroller>
-          {actions && <View style={styles.actions}>{actions}</View>}
+          <HeldFields writing={writing} style={styles.fields}>
+            <Scroller>
+              <Heading as="headerTitle">{title}</Heading>
+              <AnsweredContext value={writing}>{children}</AnsweredContext>
+            </Scroller>
+          </HeldFields>
+          <HeldAnswers writing={writing} style={Boolean(actions) && styles.actions}>
+            {actions}
+          </HeldAnswers>
         </View>
       </PaperDialog>
     </Portal>
@@ -71,5 +77,6 @@ const styles = StyleSheet.create({
     borderRadius: corner.dialog,
   },
   body: { flexShrink: 1, marginTop: space.tight },
+  fields: { flexShrink: 1 },
   actions: { gap: space.close, padding: space.gutter, paddingTop: space.close },
 });

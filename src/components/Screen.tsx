@@ -2,17 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { lift, size, space } from '@/theme/measures';
+import { lift, space } from '@/theme/measures';
 import { palette } from '@/theme/palette';
 
-import { IconButton } from './Button';
-import { centredColumn, Column, Row } from './layout';
-import { Caption, Text } from './Text';
+import { Header, type HeaderProps } from './Header';
+import { useIsShort } from './KeyboardSpace';
+import { centredColumn, Column } from './layout';
 
-export interface ScreenProps {
-  title: string;
-  subtitle?: string;
-  onBack?: () => void;
+export interface ScreenProps extends HeaderProps {
   /** Pinned under the header: a search field, tabs or chips. */
   controls?: ReactNode;
   /** Pinned at the bottom, above the keyboard. */
@@ -20,34 +17,19 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({
-  title,
-  subtitle,
-  onBack,
-  controls,
-  footer,
-  children,
-}: ScreenProps): ReactElement {
+export function Screen({ controls, footer, children, ...header }: ScreenProps): ReactElement {
+  const isShort = useIsShort();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <View
       role="main"
       style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      <Row style={styles.header}>
-        {onBack && <IconButton icon="back" label="Back" repeatable onPress={onBack} />}
-        <Column fill style={styles.titles}>
-          <Text as="headerTitle" role="heading" aria-level={1} numberOfLines={1}>
-            {title}
-          </Text>
-          {subtitle !== undefined && <Caption numberOfLines={1}>{subtitle}</Caption>}
-        </Column>
-        {onBack && <View style={styles.oppositeBack} />}
-      </Row>
-      {controls && <View style={styles.controls}>{controls}</View>}
+      <Header {...header} />
+      {controls && <View style={[styles.controls, isShort && styles.tight]}>{controls}</View>}
       <Column fill>{children}</Column>
       <View style={[Boolean(footer) && styles.footer, { paddingBottom: bottom }]}>
-        {footer && <View style={styles.footerContent}>{footer}</View>}
+        {footer && <View style={[styles.footerContent, isShort && styles.tight]}>{footer}</View>}
       </View>
     </View>
   );
@@ -55,14 +37,6 @@ export function Screen({
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palette.page },
-  header: {
-    minHeight: size.header,
-    paddingHorizontal: space.close,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: palette.hairline,
-  },
-  oppositeBack: { width: size.target },
-  titles: { alignItems: 'center' },
   controls: {
     ...centredColumn,
     gap: space.close,
@@ -80,6 +54,8 @@ const styles = StyleSheet.create({
     ...centredColumn,
     gap: space.tight,
     paddingHorizontal: space.gutter,
-    paddingVertical: space.close,
+    paddingTop: space.close,
+    paddingBottom: space.close,
   },
+  tight: { gap: space.tight, paddingTop: space.tight, paddingBottom: space.tight },
 });

@@ -10,6 +10,8 @@ export interface TappableProps {
   onPress: () => void;
   /** The name for screen readers, where the visible text is not enough. */
   label?: string;
+  /** Spoken after the name. */
+  hint?: string;
   /** For controls that people tap twice on purpose, such as a stepper. */
   repeatable?: boolean;
   disabled?: boolean;
@@ -23,14 +25,25 @@ export interface TappableProps {
 
 /** Under every button, chip and row. Paper's own Button and Chip cut their text to one line. */
 export function Tappable(props: TappableProps): ReactElement {
-  const { onPress, label, repeatable, disabled, selected, expanded, checked, style, children } =
-    props;
+  const {
+    onPress,
+    label,
+    hint,
+    repeatable,
+    disabled,
+    selected,
+    expanded,
+    checked,
+    style,
+    children,
+  } = props;
   return (
     <TouchableRipple
       borderless
       role={checked === undefined ? 'button' : 'switch'}
       aria-checked={checked}
       aria-label={label}
+      accessibilityHint={hint}
       aria-expanded={expanded}
       // A phone reads the state, and a browser the attribute.
       accessibilityState={{ selected, disabled }}

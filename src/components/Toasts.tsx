@@ -1,47 +1,87 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { corner, size, space } from '@/theme/measures';
 import { palette } from '@/theme/palette';
 
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
+type Shown = ToastConfigParams<{ actions: { title: string; run: () => void }[] }>;
+
 function bubble(colour: string): ToastConfig[string] {
-  return function Bubble({ text1, isVisible }) {
-    return isVisible ? (
-      <View role="alert" style={[styles.bubble, { backgroundColor: colour }]}>
-        <Text as="chip" tone="card" style={styles.words}>
-          {text1}
-        </Text>
+  return function Bubble({ text1, props, isVisible, hide }: Shown) {
+    if (!isVisible) return null;
+    const hasActions = props.actions.length > 0;
+    return (
+      <View style={[styles.bubble, !hasActions && styles.centred, { backgroundColor: colour }]}>
+        <View role="alert" style={styles.message}>
+          <Text as="chip" tone="card" style={!hasActions && styles.centredWords}>
+            {text1}
+          </Text>
+        </View>
+        {props.actions.map(({ title, run }) => (
+          <Tappable
+            key={title}
+            style={styles.action}
+            onPress={() => {
+              hide();
+              run();
+            }}
+          >
+            <Text as="capitals" tone="card" style={styles.link}>
+              {title}
+            </Text>
+          </Tappable>
+        ))}
       </View>
-    ) : null;
+    );
   };
 }
 
 const BUBBLES: ToastConfig = { success: bubble(palette.walnut), error: bubble(palette.red) };
 
-/** Over the header's title, and never in the way of a tap. */
+/** Over the header's title and clear of Back. A tap goes through all of it but its actions. */
 export function Toasts(): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <View pointerEvents="none" style={styles.layer}>
+    <View style={styles.layer}>
       <Toast config={BUBBLES} topOffset={top + space.tight} swipeable={false} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', top: 0, left: size.header, right: size.header },
-  bubble: {
-    minWidth: '80%',
-    maxWidth: '100%',
-    minHeight: size.input,
-    justifyContent: 'center',
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.close,
-    borderRadius: corner.button,
+  layer: {
+    position: 'absolute',
+    top: 0,
+    left: size.header,
+    right: space.close,
+    pointerEvents: 'box-none',
   },
-  words: { textAlign: 'center' },
+  bubble: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    width: '100%',
+    maxWidth: size.dialog,
+    minHeight: size.input,
+    paddingHorizontal: space.tight,
+    borderRadius: corner.button,
+    pointerEvents: 'box-none',
+  },
+  centred: { width: 'auto', minWidth: '70%', marginRight: size.header - space.close },
+  message: { flexGrow: 1, flexShrink: 1, padding: space.close, pointerEvents: 'none' },
+  centredWords: { textAlign: 'center' },
+  action: {
+    minWidth: size.target,
+    minHeight: size.target,
+    justifyContent: 'center',
+    paddingHorizontal: space.close,
+    borderRadius: corner.input,
+  },
+  link: { textDecorationLine: 'underline' },
 });

@@ -30,8 +30,10 @@ export function Row({ gap = 'close', spread, wrap, style, ...rest }: RowProps): 
   );
 }
 
-export function Rule(): ReactElement {
-  return <View style={styles.rule} />;
+export const Rule = Divider;
+
+export function Divider(): ReactElement {
+  return <View style={styles.divider} />;
 }
 
 export function UprightRule(): ReactElement {
@@ -46,5 +48,5 @@ const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   wrap: { flexWrap: 'wrap' },
   uprightRule: { width: 1, marginVertical: space.close, backgroundColor: palette.outline },
-  rule: { height: 1, backgroundColor: palette.hairline },
+  divider: { height: 1, backgroundColor: palette.hairline },
 });

@@ -1,10 +1,14 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
+import { useWriteCount } from './useWrite';
+
 export interface LeaveGuard {
   /** The user has tried to leave with unsaved changes, and has yet to answer. */
   asking: boolean;
   stay: () => void;
+  /** Both go where the user was going. A form replaces `discard` if it has more to throw away. */
+  leave: () => void;
   discard: () => void;
   /** Lets the next navigation through: call it once the changes are saved. */
   release: () => void;
@@ -18,14 +22,18 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
 
   // An action that is dispatched again from here is not offered to this guard a second time.
   usePreventRemove(hasChanges, ({ data }) => {
+    const { begun, ended } = useWriteCount.getState();
     if (released.current) navigation.dispatch(data.action);
-    else setHeld(data.action);
+    // "Has not been saved" would be untrue of changes that are being written.
+    else if (begun === ended) setHeld(data.action);
   });
 
+  const leave = (): void => held && navigation.dispatch(held);
   return {
     asking: held !== undefined,
     stay: () => setHeld(undefined),
-    discard: () => held && navigation.dispatch(held),
+    leave,
+    discard: leave,
     release: () => {
       released.current = true;
     },

@@ -6,17 +6,18 @@ import { Refusal } from '@/domain/shop/refusal';
 import type { Change } from '@/domain/shop/shop';
 
 import { confirmDone, messageOf } from './notify';
-import { useStores } from './useStores';
+import { useWrite } from './useWrite';
 
 type Form<Values extends FieldValues, Output> = Pick<
   UseFormReturn<Values, unknown, Output>,
-  'getValues' | 'handleSubmit' | 'setError' | 'setFocus'
+  'formState' | 'getValues' | 'handleSubmit' | 'setError' | 'setFocus'
 >;
 
 export interface SaveOptions<Output> {
   /** The form's own schema. It raises its issues in the order of the screen; the form loses that. */
   schema: z.ZodType<Output>;
-  change: (output: Output) => Change;
+  /** `edited` holds only the fields that the user changed, to be laid over the latest record. */
+  change: (output: Output, edited: Partial<Output>) => Change;
   confirmation: string;
   onSaved: (output: Output) => void;
   /** Asked last, once the form is valid. False leaves it open and unsaved. */
@@ -34,12 +35,23 @@ export interface Saving {
   failure: string | undefined;
 }
 
+function editedFields<Values extends FieldValues, Output>(
+  form: Form<Values, Output>,
+  output: Output,
+): Partial<Output> {
+  const first: FieldValues = form.formState.defaultValues ?? {};
+  const edited = Object.entries(form.getValues())
+    .filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(first[name]))
+    .map(([name]) => [name, (output as FieldValues)[name]]);
+  return Object.fromEntries(edited);
+}
+
 /** Validates and saves a form. Whatever goes wrong, the form stays as it was typed. */
 export function useSaveForm<Values extends FieldValues, Output>(
   form: Form<Values, Output>,
   { schema, change, confirmation, onSaved, mayProceed, reveal }: SaveOptions<Output>,
 ): Saving {
-  const { shop } = useStores();
+  const writeChange = useWrite();
   const [saving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string>();
 
@@ -61,7 +73,7 @@ export function useSaveForm<Values extends FieldValues, Output>(
   async function write(output: Output): Promise<void> {
     setSaving(true);
     try {
-      await shop.apply(change(output), () => {
+      await writeChange(change(output, editedFields(form, output)), () => {
         if (isOpen.current) onSaved(output);
         confirmDone(confirmation);
       });

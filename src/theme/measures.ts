@@ -20,6 +20,8 @@ export const size = {
   /** On a tablet the content keeps to a column this wide. */
   column: 640,
   dialog: 440,
+  /** A window lower than this has no more room than a phone with its keyboard up. */
+  lowWindow: 540,
 } as const;
 
 export const lift = {

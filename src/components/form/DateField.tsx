@@ -5,17 +5,9 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../Button';
 import { Column, Row } from '../layout';
 import { DateInput } from './DateInput';
+import type { DateInputProps } from './dateInputProps';
 import { FieldFrame } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
-
-export interface DateInputProps {
-  mode: 'date' | 'time';
-  label: string;
-  /** YYYY-MM-DD, HH:mm or blank. */
-  value: string;
-  invalid: boolean;
-  onChange: (value: string) => void;
-}
 
 interface Props<Values extends FieldValues> extends FieldProps<Values> {
   mode?: DateInputProps['mode'];

@@ -10,7 +10,7 @@ import { Row } from '../layout';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { boxStyle } from '../TextBox';
-import type { DateInputProps } from './DateField';
+import type { DateInputProps } from './dateInputProps';
 
 const MODES = {
   date: { icon: 'calendar', display: 'inline', show: formatDayWithWeekday, store: dayOf },

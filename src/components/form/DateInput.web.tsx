@@ -4,7 +4,7 @@ import { palette } from '@/theme/palette';
 import { lettering } from '@/theme/type';
 
 import { boxStyle } from '../TextBox';
-import type { DateInputProps } from './DateField';
+import type { DateInputProps } from './dateInputProps';
 
 const { paddingHorizontal, ...box } = boxStyle;
 

@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
 import { TextBox } from '../TextBox';
+import { AsRead } from './AsRead';
 import { FieldFrame } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
 
@@ -11,6 +12,8 @@ const KINDS = {
   name: { autoCapitalize: 'words' },
   notes: { multiline: true },
   number: { inputMode: 'decimal' },
+  money: { inputMode: 'decimal' },
+  measure: { inputMode: 'decimal' },
   phone: { inputMode: 'tel' },
 } satisfies Record<string, TextInputProps>;
 
@@ -44,6 +47,7 @@ export function TextField<Values extends FieldValues>(props: Props<Values>): Rea
         {...KINDS[kind]}
         {...typing}
       />
+      {(kind === 'money' || kind === 'measure') && <AsRead kind={kind} typed={value} />}
     </FieldFrame>
   );
 }

@@ -13,6 +13,16 @@ export function withRecord<Entry extends Identified>(
   return copy;
 }
 
+/** Lays the edited fields over the record as it now stands, or adds `fresh` if there is none. */
+export function withEdits<Entry extends Identified>(
+  list: readonly Entry[],
+  fresh: Entry,
+  edited: NoInfer<Partial<Entry>>,
+): Entry[] {
+  const latest = list.findLast(({ id }) => id === fresh.id);
+  return withRecord(list, latest ? { ...latest, ...edited } : fresh);
+}
+
 export function withoutRecord<Entry extends Identified>(
   list: readonly Entry[],
   id: string,

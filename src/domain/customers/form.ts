@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import { withRecord } from '../arrays/edit';
+import { withEdits } from '../arrays/edit';
 import { customerSchema, type Customer } from '../schema/records';
 import { typedOptional } from '../schema/typed';
-import { findRecord } from '../shop/lookup';
 import type { Change } from '../shop/shop';
 
 export const customerFormSchema = z.object({
@@ -27,9 +26,9 @@ export function customerValues(id: string, saved?: Customer): CustomerValues {
   };
 }
 
-export function saveCustomer(input: CustomerInput): Change {
+export function saveCustomer(input: CustomerInput, edited: Partial<CustomerInput> = input): Change {
   return (shop, { now }) => {
-    const createdAt = findRecord(shop, 'customers', input.id)?.createdAt ?? now;
-    return { customers: withRecord(shop.customers, { ...input, createdAt, updatedAt: now }) };
+    const fresh = { ...input, createdAt: now, updatedAt: now };
+    return { customers: withEdits(shop.customers, fresh, { ...edited, updatedAt: now }) };
   };
 }
