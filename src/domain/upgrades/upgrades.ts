@@ -1,3 +1,4 @@
+import { garmentTypeToFormat2 } from './garmentTypes';
 import type { Collection, RecordOf } from '../shop/collections';
 import type { Collections } from '../shop/shop';
 
@@ -5,7 +6,7 @@ import type { Collections } from '../shop/shop';
  * `earlier` has the collections before the record's own, checked and in the current format. The
  * record itself has not been checked yet, so the function may throw on one that is malformed.
  */
-type RecordUpgrade<Entry> = (record: Entry, earlier: Collections) => Entry;
+type RecordUpgrade<Entry> = (record: Entry, earlier: Collections) => object;
 
 /** The step from one format to the next. Every function is pure. */
 interface Upgrade {
@@ -19,7 +20,7 @@ interface Upgrade {
 const UPGRADES: readonly Upgrade[] = [
   {
     adds: ['measurementSets'],
-    records: {},
+    records: { garmentTypes: garmentTypeToFormat2 },
   },
 ];
 
@@ -49,9 +50,9 @@ export function upgradeRecord<Name extends Collection>(
     return candidate;
   }
   try {
-    return stepsFrom(format).reduce(
-      (record, step) => step.records[collection]?.(record, earlier) ?? record,
-      candidate as RecordOf[Name],
+    return stepsFrom(format).reduce<object>(
+      (record, step) => step.records[collection]?.(record as RecordOf[Name], earlier) ?? record,
+      candidate,
     );
   } catch {
     return candidate;
