@@ -1,5 +1,5 @@
+import { ONE_OFF_PACKAGE } from './oneOff';
 import type { ItemValues } from './values';
-import { ONE_OFF_PACKAGE } from '../prices/oneOff';
 import type { BookingItem, StitchingPackage } from '../schema/records';
 
 // Which of the shop's types, packages and services a line may take.

@@ -1,6 +1,7 @@
 import { bookingDetailsSchema, itemDetailsSchema, newCustomerSchema } from './fields';
 import { readItem, readService, savedItem, type LineReading, type PricedLine } from './lines';
 import { isOneOff } from './offers';
+import { ONE_OFF_PACKAGE } from './oneOff';
 import { bookingProblems } from './problems';
 import { rebased } from './rebase';
 import type { BookingValues } from './values';
@@ -8,7 +9,6 @@ import { withRecord } from '../arrays/edit';
 import { saveCustomer } from '../customers/form';
 import { withPayment } from '../money/payments';
 import { totalOf } from '../money/pricing';
-import { ONE_OFF_PACKAGE } from '../prices/oneOff';
 import type { Booking, BookingItem, BookingService } from '../schema/records';
 import { findRecord } from '../shop/lookup';
 import { Refusal } from '../shop/refusal';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { usualDueDate } from './dueDate';
-import { ONE_OFF_PACKAGE } from '../prices/oneOff';
+import { ONE_OFF_PACKAGE } from './oneOff';
 import type { Booking, BookingItem, BookingService } from '../schema/records';
 import type { ChangeContext } from '../shop/shop';
 import { formatMeasure, moneyAsTyped } from '../values/format';
