@@ -27,15 +27,15 @@ export function createDraftStore(repository: Repository, enqueue: Enqueue): Draf
     void enqueue(() => {
       writeIsQueued = false;
       const latest = store.getState().draft;
-      return bestEffort(() => repository.writeDraft(latest && JSON.stringify(latest)));
+      return bestEffort(() => repository.writeDrafts(latest ? [latest] : []));
     });
   }
 
   function load(shop: Shop): Promise<void> {
     return bestEffort(async () => {
-      const json = await repository.readDraft();
-      if (json === undefined) return;
-      const draft = bookingValuesSchema.parse(JSON.parse(json));
+      const [stored] = await repository.readDrafts();
+      if (stored === undefined) return;
+      const draft = bookingValuesSchema.parse(stored);
       store.setState({ draft });
       // The app was killed between saving the booking and clearing its draft.
       if (findRecord(shop, 'bookings', draft.id)) keep(undefined);
