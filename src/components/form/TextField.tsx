@@ -1,10 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
+import { withoutSymbol } from '@/domain/values/typedNumber';
+
+import { Warning } from '../Notice';
 import { TextBox } from '../TextBox';
-import { AsRead } from './AsRead';
+import { CurrencyContext } from './currency';
 import { FieldFrame } from './FieldFrame';
+import { measureAsRead, moneyAsRead } from './numberAsRead';
 import { useField, type FieldProps } from './useField';
 
 const KINDS = {
@@ -28,6 +32,16 @@ interface Props<Values extends FieldValues> extends FieldProps<Values> {
 export function TextField<Values extends FieldValues>(props: Props<Values>): ReactElement {
   const { label, required, kind = 'line', autoFocus, onSubmit, below } = props;
   const { value, error, onChange, frameRef, inputRef, typing } = useField(props);
+  const symbol = useContext(CurrencyContext);
+
+  // The form's rules do not know the shop's symbol, so it gets money without it. The box keeps it.
+  const [typed, setTyped] = useState(value);
+  const forForm = (text: string): string => (kind === 'money' ? withoutSymbol(text, symbol) : text);
+  const shown = forForm(typed) === value ? typed : value;
+  const asRead =
+    (kind === 'money' && moneyAsRead(shown, symbol)) ||
+    (kind === 'measure' && measureAsRead(shown));
+
   return (
     <FieldFrame
       ref={frameRef}
@@ -39,15 +53,18 @@ export function TextField<Values extends FieldValues>(props: Props<Values>): Rea
       <TextBox
         ref={inputRef}
         label={label}
-        value={value}
+        value={shown}
         invalid={error !== undefined}
         autoFocus={autoFocus}
-        onChangeText={onChange}
+        onChangeText={(text) => {
+          setTyped(text);
+          onChange(forForm(text));
+        }}
         onSubmitEditing={onSubmit}
         {...KINDS[kind]}
         {...typing}
       />
-      {(kind === 'money' || kind === 'measure') && <AsRead kind={kind} typed={value} />}
+      <Warning message={asRead && `Read as ${asRead}`} />
     </FieldFrame>
   );
 }
