@@ -1,14 +1,15 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as PaperDefaults, type MD3Theme } from 'react-native-paper';
 
 import { palette } from './palette';
 import { face } from './type';
 
+// Paper's Babel plugin knows its light theme only by this name. Any other bundles all of Paper.
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...PaperDefaults,
   fonts: configureFonts({ config: { fontFamily: face.regular } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperDefaults.colors,
     primary: palette.bronze,
     onPrimary: palette.card,
     primaryContainer: palette.inset,
