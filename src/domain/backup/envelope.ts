@@ -1,10 +1,14 @@
-import { BACKUP_VERSION } from './format';
 import { RECORD_NOUNS } from '../shop/lookup';
 import { Refusal } from '../shop/refusal';
 import { COLLECTIONS, type Collection } from '../shop/shop';
+import { FORMAT, formatHas, isKnownFormat } from '../upgrades/upgrades';
 
 /** A file with the outline of a backup, whose records have yet to be checked. */
-export type Envelope = Record<Collection, unknown[]> & { settings: unknown; exportedAt: unknown };
+export type Envelope = Record<Collection, unknown[]> & {
+  schemaVersion: number;
+  settings: unknown;
+  exportedAt: unknown;
+};
 
 function parseJson(text: string): unknown {
   if (text.trim() === '') throw new Refusal('This file is empty');
@@ -23,14 +27,15 @@ export function openEnvelope(text: string): Envelope {
   if (schemaVersion == null) {
     throw new Refusal('This file is not a backup of this app: it has no schemaVersion');
   }
-  if (typeof schemaVersion === 'number' && schemaVersion > BACKUP_VERSION) {
+  if (typeof schemaVersion === 'number' && schemaVersion > FORMAT) {
     throw new Refusal('This backup comes from a newer version of the app. Update the app first');
   }
-  if (schemaVersion !== BACKUP_VERSION) {
-    throw new Refusal(`This file's schemaVersion must be the number ${BACKUP_VERSION}`);
+  if (!isKnownFormat(schemaVersion)) {
+    throw new Refusal(`This file's schemaVersion must be a number from 1 to ${FORMAT}`);
   }
   if (file.settings == null) throw new Refusal('This backup has no settings');
   for (const collection of COLLECTIONS) {
+    if (!formatHas(schemaVersion, collection)) file[collection] = [];
     if (!Array.isArray(file[collection])) {
       throw new Refusal(`This backup has no ${RECORD_NOUNS[collection]} list ("${collection}")`);
     }

@@ -2,8 +2,6 @@ import { LIMITS } from '../schema/limits';
 import { Refusal } from '../shop/refusal';
 import type { Day } from '../values/dates';
 
-export const BACKUP_VERSION = 1;
-
 export function backupFileName(today: Day): string {
   return `garment-shop-${today}.json`;
 }

@@ -14,6 +14,7 @@ import {
   type Shop,
 } from '../shop/shop';
 import { firstShortfall, levelAfter, replay } from '../stock/replay';
+import { upgradeRecord } from '../upgrades/upgrades';
 import { formatDay } from '../values/dates';
 import { capitalised } from '../values/text';
 
@@ -88,7 +89,11 @@ export async function readBackup(text: string, onProgress: OnProgress): Promise<
   for (const collection of COLLECTIONS) {
     const records: unknown[] = [];
     for (const [position, candidate] of file[collection].entries()) {
-      const checked = checkRecord(read, collection, candidate);
+      const checked = checkRecord(
+        read,
+        collection,
+        upgradeRecord(file.schemaVersion, collection, candidate, read),
+      );
       const problem =
         'problem' in checked ? checked.problem : repeatProblem(seen, collection, checked.record);
       if (problem) throw refusal(nameOf(collection, candidate, position), problem);

@@ -1,6 +1,6 @@
-import { BACKUP_VERSION } from './format';
 import type { OnProgress } from '../shop/progress';
 import { COLLECTIONS, recordCount, type Shop } from '../shop/shop';
+import { FORMAT } from '../upgrades/upgrades';
 
 const RECORDS_PER_PIECE = 200;
 
@@ -14,7 +14,7 @@ export async function writeBackup(
   const total = recordCount(shop);
   let written = 0;
 
-  const heading = { schemaVersion: BACKUP_VERSION, exportedAt, settings: shop.settings };
+  const heading = { schemaVersion: FORMAT, exportedAt, settings: shop.settings };
   append(JSON.stringify(heading).slice(0, -1));
   for (const collection of COLLECTIONS) {
     const records = shop[collection];
