@@ -1,0 +1,61 @@
+import { liveIndex } from '../indexes/liveIndex';
+import { owedPartOf, type Owed } from '../money/account';
+import { dueOn } from '../money/bill';
+import type { Booking, Customer } from '../schema/records';
+import { requireRecord } from '../shop/lookup';
+import type { Shop } from '../shop/shop';
+import { compareText } from '../values/text';
+
+interface Debts {
+  total: Owed;
+  /** Only those who owe something. */
+  byCustomer: Map<string, Owed>;
+}
+
+function nothingOwed(): Owed {
+  return { handedOver: 0, inHand: 0, outstanding: 0 };
+}
+
+function count({ total, byCustomer }: Debts, booking: Booking, sign: 1 | -1): void {
+  const due = dueOn(booking);
+  if (due === 0) return;
+  const theirs = byCustomer.get(booking.customerId) ?? nothingOwed();
+  for (const owed of [total, theirs]) {
+    owed[owedPartOf(booking)] += sign * due;
+    owed.outstanding += sign * due;
+  }
+  if (theirs.outstanding > 0) byCustomer.set(booking.customerId, theirs);
+  else byCustomer.delete(booking.customerId);
+}
+
+export const DEBTS = liveIndex<Booking, Debts>({
+  create: () => ({ total: nothingOwed(), byCustomer: new Map() }),
+  add: (debts, booking) => count(debts, booking, 1),
+  remove: (debts, booking) => count(debts, booking, -1),
+});
+
+/** What all customers owe together. */
+export function owedToShop({ bookings }: Shop): Owed {
+  return { ...DEBTS.of(bookings).total };
+}
+
+export interface Dues extends Owed {
+  customers: Customer[];
+}
+
+/** Those who owe on this part, largest first, with all that they owe. `among` narrows them. */
+export function duesOf(shop: Shop, part: keyof Owed, among?: readonly Customer[]): Dues {
+  const wanted = among && new Set(among.map(({ id }) => id));
+  const total = nothingOwed();
+  const debtors: { id: string; amount: number }[] = [];
+  DEBTS.of(shop.bookings).byCustomer.forEach((owed, id) => {
+    if (owed[part] === 0 || (wanted && !wanted.has(id))) return;
+    debtors.push({ id, amount: owed[part] });
+    total.handedOver += owed.handedOver;
+    total.inHand += owed.inHand;
+    total.outstanding += owed.outstanding;
+  });
+  // The id only keeps equal debts from changing places after a save.
+  debtors.sort((one, other) => other.amount - one.amount || compareText(one.id, other.id));
+  return { ...total, customers: debtors.map(({ id }) => requireRecord(shop, 'customers', id)) };
+}
