@@ -59,7 +59,7 @@ export function PriceEntryDialog({ list, saved, garmentTypeId, ...handlers }: Pr
             control={control}
             name="price"
             label="Price"
-            kind="number"
+            kind="money"
             required
             onSubmit={save}
           />

@@ -58,7 +58,7 @@ export function ProductEditorScreen({
           control={control}
           name="reorderLevel"
           label="Reorder level"
-          kind="number"
+          kind="measure"
           required
           below={() => <Caption>The product counts as low at this level or below.</Caption>}
         />

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Figure } from '@/components/Figure';
-import { Row, Rule } from '@/components/layout';
+import { Divider, Row } from '@/components/layout';
 import { LowStockPill } from '@/components/Pill';
 import { RecordList } from '@/components/RecordList';
 import { Caption, Heading, Text } from '@/components/Text';
@@ -32,7 +32,7 @@ function ProductCard({ product }: { product: Product }): ReactElement {
         {isLowStock(product) && <LowStockPill />}
       </Row>
       {notes !== undefined && <Text>{notes}</Text>}
-      <Rule />
+      <Divider />
       <Figure large label="On hand" value={formatStock(onHand, unit)} />
       <Figure label="Reorder level" value={formatStock(reorderLevel, unit)} />
     </Card>
@@ -52,7 +52,7 @@ export function ProductScreen({ route, navigation }: RouteProps<'Product'>): Rea
         .reverse(),
     [shop.stockEntries, id],
   );
-  if (!product) return <DeletedScreen noun="product" />;
+  if (!product) return <DeletedScreen title="This product has been deleted" />;
 
   return (
     <PushedScreen

@@ -28,12 +28,16 @@ export function StockEntryDialog({ product, saved, onClose }: Props): ReactEleme
   return (
     <FormDialog
       title={saved ? 'Edit stock entry' : 'New stock entry'}
-      noun="entry"
+      saveTitle="Save entry"
+      confirmation="Entry saved"
       schema={stockEntryFormSchema}
       firstValues={() => stockEntryValues(id, product.id, today, saved)}
       change={saveStockEntry}
       deletion={
         saved && {
+          button: 'Delete entry',
+          title: 'Delete this entry?',
+          confirmation: 'Entry deleted',
           change: deleteStockEntry(saved),
           message: 'The stock is worked out again without it.',
         }
@@ -53,7 +57,7 @@ export function StockEntryDialog({ product, saved, onClose }: Props): ReactEleme
             control={control}
             name="quantity"
             label="Quantity"
-            kind="number"
+            kind="measure"
             required
             onSubmit={save}
           />

@@ -37,7 +37,7 @@ export function ShopDetailsCard({ settings }: { settings: Settings }): ReactElem
         control={control}
         name="defaultReorderLevel"
         label="Default reorder level"
-        kind="number"
+        kind="measure"
         required
         below={() => <Caption>Used for new products only.</Caption>}
       />
