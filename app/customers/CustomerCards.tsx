@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Card, Divided, Inset } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { BillLine, Figure } from '@/components/Figure';
-import { Row, Rule } from '@/components/layout';
+import { Divider, Row } from '@/components/layout';
 import { Heading, Label, Text } from '@/components/Text';
 import { garmentsMadeFor } from '@/domain/garments/made';
 import { accountOf } from '@/domain/money/account';
@@ -39,7 +39,7 @@ export function ContactCard({ customer }: { customer: Customer }): ReactElement 
           <Text selectable>{customer.notes}</Text>
         </Inset>
       )}
-      <Rule />
+      <Divider />
       <Figure label="Bookings" value={groupDigits(bookings)} />
       <Figure
         large

@@ -19,7 +19,7 @@ export function CustomerScreen({ route, navigation }: RouteProps<'Customer'>): R
   const customer = findRecord(shop, 'customers', id);
   const bookings = useMemo(() => bookingsOfCustomer(shop, id), [shop, id]);
   const [deleting, setDeleting] = useState(false);
-  if (!customer) return <DeletedScreen noun="customer" />;
+  if (!customer) return <DeletedScreen title="This customer has been deleted" />;
 
   return (
     <PushedScreen
