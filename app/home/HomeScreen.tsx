@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Divided, EdgeCard } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { MenuLink } from '@/components/MenuRow';
+import { MenuRow } from '@/components/MenuRow';
 import { Screen } from '@/components/Screen';
 import { Scroller } from '@/components/Scroller';
 import { formatDayWithWeekday } from '@/domain/values/dates';
@@ -16,22 +16,22 @@ import { DraftCard } from './DraftCard';
 import { LowStockCard } from './LowStockCard';
 
 const MENU = [
-  { route: 'Bookings', icon: 'bookings', title: 'Bookings', caption: 'Active orders and history' },
+  { route: 'Bookings', icon: 'bookings', title: 'Bookings', hint: 'Active orders and history' },
   {
     route: 'Customers',
     icon: 'customers',
     title: 'Customers',
-    caption: 'Phones, notes and what is owed',
+    hint: 'Phones, notes and what is owed',
   },
   {
     route: 'Garments',
     icon: 'garments',
     title: 'Garments',
-    caption: 'Types, and every piece booked',
+    hint: 'Types, and every piece booked',
   },
-  { route: 'Products', icon: 'products', title: 'Products', caption: 'Fabric and accessory stock' },
-  { route: 'PriceLists', icon: 'prices', title: 'Price lists', caption: 'Packages and services' },
-  { route: 'Settings', icon: 'settings', title: 'Settings', caption: 'Shop details and backup' },
+  { route: 'Products', icon: 'products', title: 'Products', hint: 'Fabric and accessory stock' },
+  { route: 'PriceLists', icon: 'prices', title: 'Price lists', hint: 'Packages and services' },
+  { route: 'Settings', icon: 'settings', title: 'Settings', hint: 'Shop details and backup' },
 ] as const;
 
 export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
@@ -70,7 +70,7 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
         <EdgeCard>
           <Divided>
             {MENU.map(({ route, ...row }) => (
-              <MenuLink key={route} {...row} onPress={() => navigation.navigate(route)} />
+              <MenuRow key={route} {...row} onPress={() => navigation.navigate(route)} />
             ))}
           </Divided>
         </EdgeCard>
