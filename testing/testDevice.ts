@@ -1,9 +1,9 @@
-import type { PickedFile } from '@/domain/backup/text';
 import type { KeyValueStore, StoragePlace } from '@/storage/keyValueStore';
 import { memoryMarker, memoryStore } from '@/storage/memoryStore';
 import { createAppStores, type AppStores } from '@/stores/appStores';
 import type { Services } from '@/stores/services';
 
+import { FileDevice } from './memoryFiles';
 import { seededRandom } from './random';
 import { TODAY } from './smallShop';
 
@@ -14,29 +14,22 @@ export function settle(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
-export function pickedFile(bytes: Uint8Array): PickedFile {
-  return {
-    size: bytes.length,
-    read: async (start, length) => bytes.subarray(start, start + length),
-  };
-}
-
 // Shared, so that no two launches in one test make the same id.
 const { uuid } = seededRandom(99);
 
 /** A phone's services in memory. Each `launch` is a new run of the app on the same storage. */
-export class TestDevice<Store extends KeyValueStore = ReturnType<typeof memoryStore>> {
+export class TestDevice<
+  Store extends KeyValueStore = ReturnType<typeof memoryStore>,
+> extends FileDevice {
   readonly place: StoragePlace;
-  /** What the last export wrote, and what the next import picks. */
-  file: string | undefined;
   newId = uuid;
-  cacheClears = 0;
   dialled: string[] = [];
 
   constructor(
     readonly store = memoryStore() as unknown as Store,
     place: Partial<StoragePlace> = {},
   ) {
+    super();
     this.place = { store, marker: memoryMarker(), ...place };
   }
 
@@ -46,16 +39,7 @@ export class TestDevice<Store extends KeyValueStore = ReturnType<typeof memorySt
       now: () => new Date(`${TODAY}T12:00`),
       newId: this.newId,
       dial: async (phone) => void this.dialled.push(phone),
-      files: {
-        pick: async (read) =>
-          this.file === undefined ? undefined : read(pickedFile(Buffer.from(this.file))),
-        share: async (_name, write) => {
-          this.file = '';
-          await write((text) => (this.file += text));
-          return Buffer.byteLength(this.file);
-        },
-        clearCache: () => void (this.cacheClears += 1),
-      },
+      files: this.files(),
     };
   }
 

@@ -1,3 +1,4 @@
+import { shareText, type TextFile } from '@/domain/files/files';
 import { bestEffort } from '@/storage/bestEffort';
 import { createRepository } from '@/storage/repository';
 
@@ -13,6 +14,7 @@ export interface AppStores extends Pick<Services, 'newId' | 'dial'> {
   shop: ShopStore;
   draft: DraftStore;
   wholeShop: WholeShop;
+  shareFile: (file: TextFile) => Promise<void>;
   start: () => Promise<void>;
 }
 
@@ -31,5 +33,14 @@ export function createAppStores(services: Services): AppStores {
     await bestEffort(files.clearCache);
   }
 
-  return { launch, shop, draft, wholeShop, newId, dial, start };
+  return {
+    launch,
+    shop,
+    draft,
+    wholeShop,
+    newId,
+    dial,
+    shareFile: (file) => shareText(files, file),
+    start,
+  };
 }
