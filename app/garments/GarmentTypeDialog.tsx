@@ -24,13 +24,17 @@ export function GarmentTypeDialog({ saved, ...handlers }: Props): ReactElement {
     <FormDialog
       {...handlers}
       title={saved ? 'Rename garment type' : 'New garment type'}
-      noun="type"
+      saveTitle="Save type"
+      confirmation="Type saved"
       schema={garmentTypeFormSchema}
       firstValues={() => saved ?? { id, name: '', active: true }}
       change={saveGarmentType}
       deletion={
         saved && !inUse
           ? {
+              button: 'Delete type',
+              title: 'Delete this type?',
+              confirmation: 'Type deleted',
               change: deleteRecord('garmentTypes', id),
               message: `No booking or package uses ${saved.name}.`,
             }
