@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { warmIndexes } from '@/domain/indexes/warmIndexes';
+import { warmIndexes } from '@/domain/warming/shopIndexes';
 
-import { useShop, useStores } from './useStores';
+import { useIsWhole, useShop, useStores } from './useStores';
 
 const DAY_CHECK_MS = 5_000;
 /** Lets the screen that a launch or a save has just drawn reach the glass first. */
@@ -25,10 +25,13 @@ export function useFollowToday(): void {
 /** Builds the search indexes in short steps, so that neither launch nor the first search pays. */
 export function useWarmIndexes(): void {
   const shop = useShop();
+  const isWhole = useIsWhole();
   useEffect(() => {
+    // History is warmed by the launch that reads it, before any screen is given it.
+    const collections = isWhole ? shop : { customers: shop.customers };
     let timer = setTimeout(function step() {
-      if (!warmIndexes(shop)) timer = setTimeout(step);
+      if (!warmIndexes(collections)) timer = setTimeout(step);
     }, WARM_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [shop]);
+  }, [shop, isWhole]);
 }

@@ -1,11 +1,14 @@
-import { difference } from '../arrays/difference';
+import { changes } from '../arrays/changes';
 
-const WARM_STEP = 400;
+/** The records that one step of warming adds, and the most changes that are followed at once. */
+const STEP = 100;
 
 interface IndexRules<Entry, Index> {
   create: () => Index;
   add: (index: Index, entry: Entry) => void;
   remove: (index: Index, entry: Entry) => void;
+  /** Runs after each batch of `add`, for work that is cheaper done once, such as sorting. */
+  settle?: (index: Index) => void;
 }
 
 export interface LiveIndex<Entry, Index> {
@@ -15,29 +18,63 @@ export interface LiveIndex<Entry, Index> {
   warm: (list: readonly Entry[]) => boolean;
 }
 
-/** An index that follows a collection by redoing only the records that changed. */
+interface Build<Entry, Index> {
+  list: readonly Entry[];
+  index: Index;
+  /** How many of the list's records the index holds so far. */
+  done: number;
+}
+
+function isNear<Entry>(before: readonly Entry[], after: readonly Entry[]): boolean {
+  if (before === after) return true;
+  if (Math.abs(before.length - after.length) > STEP) return false;
+  return changes(before, after).added.length <= STEP;
+}
+
+/**
+ * An index that follows a collection by redoing only the records that changed. A very different
+ * list, such as the history that arrives behind launch, is warmed on the side, so the index in use
+ * stays whole until `of` is asked about the new list.
+ */
 export function liveIndex<Entry, Index>(rules: IndexRules<Entry, Index>): LiveIndex<Entry, Index> {
-  let indexed: readonly Entry[] = [];
-  let index = rules.create();
+  let inUse: Build<Entry, Index> = { list: [], index: rules.create(), done: 0 };
+  let next: Build<Entry, Index> | undefined;
+
+  function buildFor(list: readonly Entry[]): Build<Entry, Index> {
+    if (isNear(inUse.list, list)) return inUse;
+    if (next && isNear(next.list, list)) return next;
+    return { list, index: rules.create(), done: 0 };
+  }
+
+  /** Adds up to this many records. True when the build has become the index of the list. */
+  function advance(build: Build<Entry, Index>, list: readonly Entry[], records: number): boolean {
+    const { index, list: begunOn } = build;
+    const end = Math.min(begunOn.length, build.done + records);
+    for (; build.done < end; build.done += 1) rules.add(index, begunOn[build.done] as Entry);
+    rules.settle?.(index);
+    if (end < begunOn.length) return false;
+
+    const { removed, added } = changes(begunOn, list);
+    for (const entry of removed) rules.remove(index, entry);
+    for (const entry of added) rules.add(index, entry);
+    rules.settle?.(index);
+    build.list = list;
+    build.done = list.length;
+    return true;
+  }
 
   function of(list: readonly Entry[]): Index {
-    if (list === indexed) return index;
-    const { removed, added } = difference(indexed, list);
-    if (removed.length * 2 > indexed.length) {
-      index = rules.create();
-      for (const entry of list) rules.add(index, entry);
-    } else {
-      for (const entry of removed) rules.remove(index, entry);
-      for (const entry of added) rules.add(index, entry);
-    }
-    indexed = list;
-    return index;
+    if (list === inUse.list) return inUse.index;
+    inUse = buildFor(list);
+    if (inUse === next) next = undefined;
+    advance(inUse, list, Infinity);
+    return inUse.index;
   }
 
   function warm(list: readonly Entry[]): boolean {
-    const { start, added } = difference(indexed, list);
-    of(added.length > WARM_STEP ? list.slice(0, start + WARM_STEP) : list);
-    return indexed === list;
+    const build = buildFor(list);
+    if (build !== inUse) next = build;
+    return advance(build, list, STEP);
   }
 
   return { of, warm };

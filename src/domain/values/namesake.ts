@@ -1,4 +1,4 @@
-import { fold } from '../values/text';
+import { fold } from './text';
 
 interface Named {
   id: string;

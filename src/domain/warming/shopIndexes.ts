@@ -1,0 +1,48 @@
+import { BOOKINGS_BY_CUSTOMER } from '../bookings/ofCustomer';
+import { BOOKINGS_BY_MONEY_DAY } from '../books/dayBook';
+import { DEBTS } from '../books/dues';
+import { DIRECTORY } from '../customers/search';
+import { WHOLE_REGISTER } from '../garments/register';
+import { ALL_CHOICES } from '../garments/suggestions';
+import type { LiveIndex } from '../indexes/liveIndex';
+import { ID_INDEXES } from '../shop/lookup';
+import type { Collection, Collections, RecordOf } from '../shop/shop';
+
+type Indexes = { [Name in Collection]?: readonly LiveIndex<RecordOf[Name], unknown>[] };
+
+/**
+ * Every index over a collection that grows with the shop, the soonest needed first.
+ * docs/rules/search.md gives what each one saves.
+ */
+export const SHOP_INDEXES: Indexes = {
+  customers: [ID_INDEXES.customers, DIRECTORY],
+  bookings: [
+    ID_INDEXES.bookings,
+    BOOKINGS_BY_CUSTOMER,
+    BOOKINGS_BY_MONEY_DAY,
+    DEBTS,
+    ALL_CHOICES,
+    WHOLE_REGISTER,
+  ],
+};
+
+/** Short enough that a key pressed during a slice is still drawn in the same frame. */
+const SLICE_MS = 4;
+
+function warmCollection<Name extends Collection>(
+  collections: Partial<Collections>,
+  name: Name,
+): boolean {
+  const list = collections[name] as readonly RecordOf[Name][] | undefined;
+  return !list || (SHOP_INDEXES[name] ?? []).every((index) => index.warm(list));
+}
+
+/** Spends one slice of time on the indexes of these collections. True when they are all whole. */
+export function warmIndexes(collections: Partial<Collections>): boolean {
+  const names = Object.keys(SHOP_INDEXES) as Collection[];
+  const deadline = performance.now() + SLICE_MS;
+  while (!names.every((name) => warmCollection(collections, name))) {
+    if (performance.now() > deadline) return false;
+  }
+  return true;
+}
