@@ -12,7 +12,7 @@ export function EditBookingScreen({ route }: RouteProps<'EditBooking'>): ReactEl
   const { shop: shopStore, newId } = useStores();
   const { shop, today } = shopStore.getState();
   const saved = findRecord(shop, 'bookings', route.params.id);
-  if (!saved) return <DeletedScreen noun="booking" />;
+  if (!saved) return <DeletedScreen title="This booking has been deleted" />;
   const values = bookingValues({ today, newId }, saved);
   return <BookingEditor opening={{ values, isNew: false, openItemId: route.params.itemId }} />;
 }

@@ -40,7 +40,7 @@ export const PaymentCard = memo(function PaymentCard(): ReactElement {
             control={control}
             name="amount"
             label="Amount received at shop"
-            kind="number"
+            kind="money"
             below={(typed) => typed !== '' && <ExcessNotice />}
           />
           <TextField

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Disclosure } from '@/components/Disclosure';
 import { TextField } from '@/components/form/TextField';
 import { ToggleField } from '@/components/form/ToggleField';
-import { Rule } from '@/components/layout';
+import { Divider } from '@/components/layout';
 import { Caption, Text } from '@/components/Text';
 import { customisationSummary } from '@/domain/editor/customisations';
 
@@ -24,7 +24,7 @@ export function Customisations({ position, onGoToServices }: Props): ReactElemen
 
   return (
     <>
-      <Rule />
+      <Divider />
       <Disclosure open={isOpen} onToggle={() => showCustomisations(!isOpen)}>
         <Text as="strong">Customisations</Text>
         <Caption numberOfLines={isOpen ? undefined : 1}>
@@ -51,7 +51,7 @@ export function Customisations({ position, onGoToServices }: Props): ReactElemen
             control={control}
             name={`${item}.fabricMetres`}
             label="Metres needed"
-            kind="number"
+            kind="measure"
             below={() => (
               <Caption>Of fabric, for all the pieces of this item. Stock is not changed.</Caption>
             )}
