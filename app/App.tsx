@@ -3,7 +3,6 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -22,9 +21,10 @@ import { FONT_FILES } from '@/theme/type';
 
 import { Navigator } from './Navigator';
 import { LaunchProblemScreen } from './recovery/LaunchProblemScreen';
+import { GestureRoot } from './shared/GestureRoot';
 import { KitProvider } from './shared/KitProvider';
 
-const FONTS = { ...FONT_FILES, ...ICON_FONT };
+export const FONTS = { ...FONT_FILES, ...ICON_FONT };
 
 export function App({ stores }: { stores: AppStores }): ReactElement {
   const [fontsLoaded, fontError] = useFonts(FONTS);
@@ -37,7 +37,7 @@ export function App({ stores }: { stores: AppStores }): ReactElement {
   }, [canDraw]);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <StatusBar style="dark" />
       <SafeAreaProvider>
         <StoresContext value={stores}>
@@ -61,7 +61,7 @@ export function App({ stores }: { stores: AppStores }): ReactElement {
         <TapShield />
         <Toasts />
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

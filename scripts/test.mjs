@@ -22,5 +22,6 @@ run('expo', [
   '--output-dir',
   'dist/phones',
 ]);
+run('node', ['scripts/check-assets.mjs', 'dist/phones']);
 run('expo', ['export', '--platform', 'web', '--output-dir', 'dist/web']);
 run('playwright', ['test', '--project', 'e2e'], { CHROMIUM_PATH: ensureBrowser() });

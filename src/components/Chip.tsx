@@ -25,7 +25,6 @@ export function Chip({ title, label, icon, selected, onPress }: Props): ReactEle
       label={label}
       selected={selected}
       onPress={onPress}
-      repeatable={selected !== undefined}
       style={[styles.chip, selected && styles.selected]}
     >
       <Row gap="tight" style={styles.content}>

@@ -1,45 +1,32 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Button, ButtonRow } from './Button';
+import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Text } from './Text';
+import { YesOrNo, type YesOrNoProps } from './YesOrNo';
 
-export interface Question {
+export interface Question extends Pick<YesOrNoProps, 'yes' | 'no'> {
   title: string;
   message: string;
-  /** The words of the button that goes ahead, and of the one that does not. */
-  yes: string;
-  no: string;
-  /** A button for a gentler way out, above those two. */
+  /** A button for a gentler way out, above the two answers. */
   otherwise?: ReactNode;
 }
 
-interface Props extends Question {
-  onYes: () => void;
-  onNo: () => void;
-}
-
-/** Asks before something is destroyed. */
+/** Asks before something is destroyed. Open it only from a tap, never because something changed. */
 export function ConfirmDialog({
   title,
   message,
-  yes,
-  no,
   otherwise,
-  onYes,
-  onNo,
-}: Props): ReactElement {
+  ...answers
+}: Question & YesOrNoProps): ReactElement {
   return (
     <Dialog
       title={title}
-      onDismiss={onNo}
+      onDismiss={answers.onNo}
       actions={
         <>
           {otherwise}
-          <ButtonRow>
-            <Button kind="secondary" title={no} onPress={onNo} />
-            <Button kind="danger" title={yes} onPress={onYes} />
-          </ButtonRow>
+          <YesOrNo key={title + message} {...answers} />
         </>
       }
     >

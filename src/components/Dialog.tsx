@@ -1,19 +1,25 @@
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 import { create } from 'zustand';
 
 import { corner, size, space } from '@/theme/measures';
 
+import { useIsShort } from './KeyboardSpace';
 import { Scroller } from './Scroller';
+import { useShieldOnChange } from './TapShield';
 import { Heading } from './Text';
 import { AnsweredContext, HeldAnswers, HeldFields, useIsWriting } from './Writing';
 
 const useOpenDialogs = create(() => ({ count: 0 }));
 
+export function useIsDialogOpen(): boolean {
+  return useOpenDialogs(({ count }) => count > 0);
+}
+
 /** Wraps the screens, and takes them from screen readers and the Tab key while a dialog is open. */
 export function BehindDialogs({ children }: { children: ReactNode }): ReactElement {
-  const covered = useOpenDialogs(({ count }) => count > 0);
+  const covered = useIsDialogOpen();
   return (
     <View collapsable={false} aria-hidden={covered} {...{ inert: covered }} style={styles.behind}>
       {children}
@@ -33,6 +39,9 @@ interface Props {
 /** Open for as long as it is mounted. While its change is being written it takes no other answer. */
 export function Dialog({ title, onDismiss, actions, children }: Props): ReactElement {
   const writing = useIsWriting();
+  const isShort = useIsShort();
+  const width = Math.min(size.dialog, useWindowDimensions().width - 2 * space.between);
+  useShieldOnChange(title);
   // A layout effect, because it is also undone when the dialog's screen is frozen under another.
   useLayoutEffect(() => {
     // Otherwise the keys would go on typing into a field behind the dialog.
@@ -47,7 +56,7 @@ export function Dialog({ title, onDismiss, actions, children }: Props): ReactEle
         visible
         dismissable={Boolean(onDismiss) && !writing}
         onDismiss={onDismiss}
-        style={styles.dialog}
+        style={[styles.dialog, { width }]}
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.body}>
           <HeldFields writing={writing} style={styles.fields}>
@@ -56,7 +65,10 @@ export function Dialog({ title, onDismiss, actions, children }: Props): ReactEle
               <AnsweredContext value={writing}>{children}</AnsweredContext>
             </Scroller>
           </HeldFields>
-          <HeldAnswers writing={writing} style={Boolean(actions) && styles.actions}>
+          <HeldAnswers
+            writing={writing}
+            style={Boolean(actions) && [styles.actions, isShort && styles.tight]}
+          >
             {actions}
           </HeldAnswers>
         </View>
@@ -67,10 +79,9 @@ export function Dialog({ title, onDismiss, actions, children }: Props): ReactEle
 
 const styles = StyleSheet.create({
   behind: { flex: 1 },
+  // On iOS Paper draws two layers and gives the limits to the inner one, so any less would clip it.
   dialog: {
-    width: '92%',
-    maxWidth: size.dialog,
-    maxHeight: '94%',
+    maxHeight: '100%',
     alignSelf: 'center',
     marginHorizontal: 0,
     marginVertical: 0,
@@ -79,4 +90,5 @@ const styles = StyleSheet.create({
   body: { flexShrink: 1, marginTop: space.tight },
   fields: { flexShrink: 1 },
   actions: { gap: space.close, padding: space.gutter, paddingTop: space.close },
+  tight: { gap: space.tight, paddingTop: space.tight, paddingBottom: space.between },
 });

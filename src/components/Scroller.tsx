@@ -1,26 +1,13 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme/measures';
 
+import { useIsShort } from './KeyboardSpace';
 import { centredColumn } from './layout';
+import { createScrolling, type Scrolling } from './scrolling';
 
-interface Scrolling {
-  /** Scrolls this part to the top. */
-  reveal: (part: View | null) => void;
-  /** Names the part to reveal when the keyboard opens. */
-  keepAboveKeyboard: (part: View | null) => void;
-}
-
-const ScrollingContext = createContext<Scrolling | undefined>(undefined);
+export const ScrollingContext = createContext<Scrolling | undefined>(undefined);
 
 export function useScrolling(): Scrolling {
   const scrolling = useContext(ScrollingContext);
@@ -28,38 +15,14 @@ export function useScrolling(): Scrolling {
   return scrolling;
 }
 
-/** The scrolling body of a screen or a dialog. */
+/** The scrolling body of a screen or a dialog. It keeps the field being typed into in sight. */
 export function Scroller({ children }: { children: ReactNode }): ReactElement {
-  const scroll = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const typingIn = useRef<View | null>(null);
-
-  const scrolling = useMemo<Scrolling>(
-    () => ({
-      reveal: (part) => {
-        if (!content.current) return;
-        part?.measureLayout(content.current, (_x, y) =>
-          scroll.current?.scrollTo({ y: y - space.gutter, animated: false }),
-        );
-      },
-      keepAboveKeyboard: (part) => {
-        typingIn.current = part;
-      },
-    }),
-    [],
-  );
-
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrolling.reveal(typingIn.current),
-    );
-    return () => subscription.remove();
-  }, [scrolling]);
-
+  const [{ scrolling, viewProps, contentProps }] = useState(createScrolling);
+  const isShort = useIsShort();
   return (
     // Focusable, so that a keyboard can scroll a page that has only text.
-    <ScrollView ref={scroll} keyboardShouldPersistTaps="handled" tabIndex={0}>
-      <View ref={content} collapsable={false} style={styles.content}>
+    <ScrollView {...viewProps} keyboardShouldPersistTaps="handled" tabIndex={0}>
+      <View {...contentProps} collapsable={false} style={[styles.content, isShort && styles.tight]}>
         <ScrollingContext value={scrolling}>{children}</ScrollingContext>
       </View>
     </ScrollView>
@@ -68,4 +31,5 @@ export function Scroller({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { ...centredColumn, gap: space.between, padding: space.gutter },
+  tight: { paddingVertical: space.close },
 });

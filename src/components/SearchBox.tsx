@@ -32,7 +32,7 @@ export function SearchBox({ label, hint, value, onChange }: Props): ReactElement
       </View>
       {value !== '' && (
         <View style={[styles.side, styles.clear]}>
-          <IconButton icon="clear" label="Clear search" repeatable onPress={() => onChange('')} />
+          <IconButton icon="clear" label="Clear search" onPress={() => onChange('')} />
         </View>
       )}
     </View>

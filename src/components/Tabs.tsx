@@ -28,7 +28,6 @@ export function Tabs<Value extends string>({
           <Tappable
             key={option.value}
             selected={selected}
-            repeatable
             onPress={() => onChange(option.value)}
             style={[styles.tab, selected && styles.selected]}
           >

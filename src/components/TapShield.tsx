@@ -1,9 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { create } from 'zustand';
 
+import { size } from '@/theme/measures';
+
 const SHIELD_MS = 450;
-const SHIELD_SIZE = 96;
+/** What arrives later than this was not brought by the tap. */
+const CAUSED_WITHIN_MS = 1_000;
 
 /**
  * In a browser, keeps a press from taking the focus off a field, as on a phone. The field's error
@@ -11,28 +14,55 @@ const SHIELD_SIZE = 96;
  */
 export const KEEP_FOCUS = { onMouseDown: (event: MouseEvent): void => event.preventDefault() };
 
-const useLastTap = create<{ at?: { x: number; y: number } }>(() => ({}));
+interface Point {
+  x: number;
+  y: number;
+}
 
-export function shieldTap(event: GestureResponderEvent | undefined): void {
+let lastTap: Point | undefined;
+let shieldableUntil = 0;
+
+const useShield = create<{ at?: Point }>(() => ({}));
+
+export function noteTap(event: GestureResponderEvent | undefined, repeatable = false): void {
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
   // A key or a screen reader presses without a place.
-  if (x && y) useLastTap.setState({ at: { x, y } });
+  lastTap = x && y ? { x, y } : undefined;
+  shieldableUntil = repeatable ? 0 : Date.now() + CAUSED_WITHIN_MS;
+}
+
+export function placeOfLastTap(): Point | undefined {
+  return lastTap;
+}
+
+function shieldLastTap(): void {
+  if (Date.now() > shieldableUntil) return;
+  shieldableUntil = 0;
+  useShield.setState({ at: lastTap });
+}
+
+/** Raises the shield as a screen or dialog comes and goes, and whenever `cause` changes. */
+export function useShieldOnChange(cause?: unknown): void {
+  useLayoutEffect(() => {
+    shieldLastTap();
+    return shieldLastTap;
+  }, [cause]);
 }
 
 /**
- * Covers the spot just tapped for a moment. A save or a new screen can arrive between the two halves
+ * Covers the fingertip's spot for a moment. A save or a new screen can arrive between the two halves
  * of a double tap, and the second half would press whatever now lies under the finger.
  */
 export function TapShield(): ReactElement | null {
-  const { at } = useLastTap();
+  const { at } = useShield();
   useEffect(() => {
     if (!at) return undefined;
-    const timer = setTimeout(() => useLastTap.setState({ at: undefined }), SHIELD_MS);
+    const timer = setTimeout(() => useShield.setState({ at: undefined }), SHIELD_MS);
     return () => clearTimeout(timer);
   }, [at]);
 
   if (!at) return null;
-  const place = { left: at.x - SHIELD_SIZE / 2, top: at.y - SHIELD_SIZE / 2 };
+  const place = { left: at.x - size.target / 2, top: at.y - size.target / 2 };
   return (
     <View style={styles.layer}>
       <View style={[styles.shield, place]} onStartShouldSetResponder={() => true} {...KEEP_FOCUS} />
@@ -42,5 +72,5 @@ export function TapShield(): ReactElement | null {
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
-  shield: { position: 'absolute', width: SHIELD_SIZE, height: SHIELD_SIZE },
+  shield: { position: 'absolute', width: size.target, height: size.target },
 });

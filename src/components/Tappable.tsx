@@ -4,7 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { palette } from '@/theme/palette';
 
-import { KEEP_FOCUS, shieldTap } from './TapShield';
+import { KEEP_FOCUS, noteTap } from './TapShield';
 
 export interface TappableProps {
   onPress: () => void;
@@ -12,7 +12,7 @@ export interface TappableProps {
   label?: string;
   /** Spoken after the name. */
   hint?: string;
-  /** For controls that people tap twice on purpose, such as a stepper. */
+  /** For a control that saves or navigates, and that people tap twice on purpose, such as Back. */
   repeatable?: boolean;
   disabled?: boolean;
   selected?: boolean;
@@ -54,7 +54,7 @@ export function Tappable(props: TappableProps): ReactElement {
       underlayColor={palette.pressed}
       style={style}
       onPress={(event) => {
-        if (!repeatable) shieldTap(event);
+        noteTap(event, repeatable);
         onPress();
       }}
     >

@@ -6,6 +6,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { corner, size, space } from '@/theme/measures';
 import { palette } from '@/theme/palette';
 
+import { useIsDialogOpen } from './Dialog';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -13,8 +14,11 @@ type Shown = ToastConfigParams<{ actions: { title: string; run: () => void }[] }
 
 function bubble(colour: string): ToastConfig[string] {
   return function Bubble({ text1, props, isVisible, hide }: Shown) {
+    const isDialogOpen = useIsDialogOpen();
     if (!isVisible) return null;
     const hasActions = props.actions.length > 0;
+    // An action would change the record that the dialog is asking about.
+    if (hasActions && isDialogOpen) return null;
     return (
       <View style={[styles.bubble, !hasActions && styles.centred, { backgroundColor: colour }]}>
         <View role="alert" style={styles.message}>

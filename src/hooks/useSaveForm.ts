@@ -6,11 +6,12 @@ import { Refusal } from '@/domain/shop/refusal';
 import type { Change } from '@/domain/shop/shop';
 
 import { confirmDone, messageOf } from './notify';
+import { useMendedErrors } from './useMendedErrors';
 import { useWrite } from './useWrite';
 
 type Form<Values extends FieldValues, Output> = Pick<
   UseFormReturn<Values, unknown, Output>,
-  'formState' | 'getValues' | 'handleSubmit' | 'setError' | 'setFocus'
+  'clearErrors' | 'formState' | 'getValues' | 'handleSubmit' | 'setError' | 'setFocus' | 'subscribe'
 >;
 
 export interface SaveOptions<Output> {
@@ -54,6 +55,13 @@ export function useSaveForm<Values extends FieldValues, Output>(
   const writeChange = useWrite();
   const [saving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string>();
+
+  useMendedErrors(form, schema);
+  const { subscribe } = form;
+  useEffect(() => {
+    if (failure === undefined) return undefined;
+    return subscribe({ formState: { values: true }, callback: () => setFailure(undefined) });
+  }, [failure, subscribe]);
 
   // The user can leave during a slow save, and `onSaved` would then close some other screen.
   const isOpen = useRef(false);

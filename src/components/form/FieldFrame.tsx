@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import type { View } from 'react-native';
 
-import { Column } from '../layout';
+import { InSight } from '../InSight';
 import { ErrorText } from '../Notice';
 import { Label } from '../Text';
 
@@ -17,11 +17,11 @@ interface Props {
 
 export function FieldFrame({ label, required, error, below, ref, children }: Props): ReactElement {
   return (
-    <Column ref={ref} collapsable={false} gap="close">
+    <InSight ref={ref}>
       <Label>{required ? `${label} *` : label}</Label>
       {children}
       <ErrorText message={error} />
       {below}
-    </Column>
+    </InSight>
   );
 }

@@ -35,7 +35,6 @@ const StepButton = memo(function StepButton({
   return (
     <IconButton
       inset
-      repeatable
       icon={step === 1 ? 'add' : 'subtract'}
       label={`${step === 1 ? 'Increase' : 'Decrease'} ${noun}`}
       disabled={disabled}
@@ -53,7 +52,7 @@ interface Props<Values extends FieldValues> extends FieldProps<Values> {
 
 export function StepperField<Values extends FieldValues>(props: Props<Values>): ReactElement {
   const { label, required, noun, children } = props;
-  const { value, error, onChange, frameRef, inputRef, typing } = useField(props);
+  const { value, error, onChange, frameRef, inputRef, onBlur } = useField(props);
 
   const latest = useRef(value);
   useLayoutEffect(() => {
@@ -83,7 +82,7 @@ export function StepperField<Values extends FieldValues>(props: Props<Values>): 
             selectTextOnFocus
             onChangeText={onChange}
             style={styles.box}
-            {...typing}
+            onBlur={onBlur}
           />
           {button(1)}
         </Row>

@@ -31,7 +31,7 @@ interface Props<Values extends FieldValues> extends FieldProps<Values> {
 
 export function TextField<Values extends FieldValues>(props: Props<Values>): ReactElement {
   const { label, required, kind = 'line', autoFocus, onSubmit, below } = props;
-  const { value, error, onChange, frameRef, inputRef, typing } = useField(props);
+  const { value, error, onChange, frameRef, inputRef, onBlur } = useField(props);
   const symbol = useContext(CurrencyContext);
 
   // The form's rules do not know the shop's symbol, so it gets money without it. The box keeps it.
@@ -62,7 +62,7 @@ export function TextField<Values extends FieldValues>(props: Props<Values>): Rea
         }}
         onSubmitEditing={onSubmit}
         {...KINDS[kind]}
-        {...typing}
+        onBlur={onBlur}
       />
       <Warning message={asRead && `Read as ${asRead}`} />
     </FieldFrame>

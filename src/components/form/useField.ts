@@ -19,7 +19,7 @@ interface Binding<Value> {
   check: () => void;
   frameRef: RefObject<View | null>;
   inputRef: RefObject<TextInput | null>;
-  typing: { onFocus: () => void; onBlur: () => void };
+  onBlur: () => void;
 }
 
 /** Joins one control to its form. When the form sends the user to this field, it comes into view. */
@@ -29,15 +29,15 @@ export function useField<Values extends FieldValues, Value = string>({
 }: Pick<FieldProps<Values>, 'control' | 'name'>): Binding<Value> {
   const { field, fieldState } = useController({ control, name });
   const { value, onChange, onBlur, ref: register } = field;
-  const { reveal, keepAboveKeyboard } = useScrolling();
+  const { reveal } = useScrolling();
   const frameRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
 
   useEffect(() => {
     register({
       focus: () => {
-        inputRef.current?.focus();
         reveal(frameRef.current);
+        inputRef.current?.focus();
       },
     });
   }, [register, reveal]);
@@ -49,13 +49,9 @@ export function useField<Values extends FieldValues, Value = string>({
     check: onBlur,
     frameRef,
     inputRef,
-    typing: {
-      onFocus: () => keepAboveKeyboard(frameRef.current),
-      onBlur: () => {
-        keepAboveKeyboard(null);
-        // A field that was only passed through is not yet a mistake.
-        if (value !== '') onBlur();
-      },
+    onBlur: () => {
+      // A field that was only passed through is not yet a mistake.
+      if (value !== '') onBlur();
     },
   };
 }
