@@ -18,6 +18,7 @@ const GLYPHS = {
   customers: 'users',
   dayBook: 'list',
   edit: 'edit-2',
+  handOver: 'shopping-bag',
   measure: 'sliders',
   message: 'message-square',
   money: 'inbox',
