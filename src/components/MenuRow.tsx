@@ -15,16 +15,19 @@ interface Props {
   caption?: string;
   /** A second line that only explains, so that voice control finds the row by its title. */
   hint?: string;
+  /** A second line that is an amount, and is read out with the title: "Balance ₹560". */
+  figure?: string;
   icon?: IconName;
   /** Shown in place of the chevron, with its words for screen readers. */
   badge?: { view: ReactNode; words: string };
   onPress: () => void;
 }
 
-export function MenuRow({ title, caption, hint, icon, badge, onPress }: Props): ReactElement {
+export function MenuRow(props: Props): ReactElement {
+  const { title, caption, hint, figure, icon, badge, onPress } = props;
   return (
     <Tappable
-      label={joinPresent([title, caption, badge?.words], ', ')}
+      label={joinPresent([joinPresent([title, figure], ' '), caption, badge?.words], ', ')}
       hint={hint}
       onPress={onPress}
     >
@@ -32,7 +35,13 @@ export function MenuRow({ title, caption, hint, icon, badge, onPress }: Props): 
         {icon && <IconTile name={icon} />}
         <Column fill>
           <Text as="strong">{title}</Text>
-          <Caption>{caption ?? hint}</Caption>
+          {figure === undefined ? (
+            <Caption>{caption ?? hint}</Caption>
+          ) : (
+            <Text as="amount" tone="bronze">
+              {figure}
+            </Text>
+          )}
         </Column>
         {badge?.view ?? <Icon name="open" tone="softInk" />}
       </Row>

@@ -2,7 +2,8 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/theme/measures';
+import { corner, space } from '@/theme/measures';
+import { palette } from '@/theme/palette';
 
 import { centredColumn } from './layout';
 import { ListScroller } from './listScroller';
@@ -17,14 +18,17 @@ export interface RecordListProps<Entry> {
   renderRow: (entry: Entry) => ReactElement;
   /** Names the search and filter in force. When it changes, the list starts again from the top. */
   view?: string;
+  /** Draws the rows as one divided card. They bring their own padding. */
+  joined?: boolean;
   header?: ReactElement;
+  footer?: ReactElement;
   empty: ReactElement;
 }
 
 export function RecordList<Entry extends { id: string }>(
   props: RecordListProps<Entry>,
 ): ReactElement {
-  const { entries, renderRow, view = '', header, empty } = props;
+  const { entries, renderRow, view = '', joined, header, footer, empty } = props;
   const list = useRef<FlashListRef<Entry>>(null);
   const [grown, setGrown] = useState({ view, rows: FIRST_ROWS });
   const rows = grown.view === view ? grown.rows : FIRST_ROWS;
@@ -34,13 +38,25 @@ export function RecordList<Entry extends { id: string }>(
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [view]);
 
+  function place(entry: Entry): ReactElement {
+    if (!joined) return <View style={styles.row}>{renderRow(entry)}</View>;
+    const isLast = entry === shown.at(-1);
+    return (
+      <View style={[styles.row, !isLast && styles.touching]}>
+        <View style={[styles.slice, entry === shown[0] && styles.top, isLast && styles.bottom]}>
+          {renderRow(entry)}
+        </View>
+      </View>
+    );
+  }
+
   return (
     <FlashList
       ref={list}
       renderScrollComponent={ListScroller}
       data={shown}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      renderItem={({ item }) => place(item)}
       onEndReached={() => setGrown({ view, rows: Math.max(rows, shown.length * 2) })}
       onEndReachedThreshold={2}
       // Anchoring would hold the old first row in place and hide what a filter puts above it.
@@ -49,6 +65,7 @@ export function RecordList<Entry extends { id: string }>(
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
+      ListFooterComponent={footer && <View style={styles.row}>{footer}</View>}
       ListEmptyComponent={<View style={styles.row}>{empty}</View>}
     />
   );
@@ -57,4 +74,14 @@ export function RecordList<Entry extends { id: string }>(
 const styles = StyleSheet.create({
   content: { paddingTop: space.between },
   row: { ...centredColumn, paddingHorizontal: space.gutter, paddingBottom: space.between },
+  touching: { paddingBottom: 0 },
+  slice: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  top: { borderTopWidth: 1, borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card },
+  bottom: { borderBottomLeftRadius: corner.card, borderBottomRightRadius: corner.card },
 });
