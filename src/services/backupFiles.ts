@@ -9,6 +9,13 @@ const EXPORTS_FOLDER = 'exports';
 /** Where expo-document-picker puts its copy of a picked file. */
 const PICKER_FOLDER = 'DocumentPicker';
 
+/** In a folder of its own, since another app may still be reading an earlier file of this name. */
+export function newOutgoingFile(name: string): File {
+  const file = new File(Paths.cache, EXPORTS_FOLDER, randomUUID(), name);
+  file.create({ intermediates: true });
+  return file;
+}
+
 export const backupFiles: Files = {
   pick: async (read) => {
     // A JSON filter would grey out a backup that came through a chat app as plain bytes.
@@ -28,9 +35,7 @@ export const backupFiles: Files = {
   },
 
   share: async (name, write, mediaType = 'application/json') => {
-    // A folder of its own, since another app may still be reading today's earlier export.
-    const file = new File(Paths.cache, EXPORTS_FOLDER, randomUUID(), name);
-    file.create({ intermediates: true });
+    const file = newOutgoingFile(name);
     try {
       await write((text) => file.write(text, { append: true }));
     } catch (error) {
