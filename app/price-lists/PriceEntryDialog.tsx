@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ChipField } from '@/components/form/ChipField';
 import { TextField } from '@/components/form/TextField';
+import { Warning } from '@/components/Notice';
 import { Caption } from '@/components/Text';
 import { isInUse } from '@/domain/integrity/usage';
 import {
@@ -12,12 +13,11 @@ import {
   type PriceList,
 } from '@/domain/prices/priceLists';
 import { deleteRecord } from '@/domain/shop/deletion';
-import { RECORD_NOUNS } from '@/domain/shop/lookup';
+import { hasNamesake } from '@/domain/values/namesake';
 import { useRecordId, useShop } from '@/hooks/useStores';
 
+import { ANY_GARMENT, LIST_WORDS } from './words';
 import { FormDialog } from '../shared/FormDialog';
-
-export const ANY_GARMENT = 'Any garment';
 
 interface Props {
   list: PriceList;
@@ -31,7 +31,7 @@ interface Props {
 export function PriceEntryDialog({ list, saved, garmentTypeId, ...handlers }: Props): ReactElement {
   const shop = useShop();
   const id = useRecordId(saved);
-  const noun = RECORD_NOUNS[list];
+  const words = LIST_WORDS[list];
   const inUse = saved !== undefined && isInUse(shop, list, id);
   const known = saved ?? { garmentTypeId };
   const garments = shop.garmentTypes
@@ -41,20 +41,34 @@ export function PriceEntryDialog({ list, saved, garmentTypeId, ...handlers }: Pr
   return (
     <FormDialog
       {...handlers}
-      title={`${saved ? 'Edit' : 'New'} ${noun}`}
-      noun={noun}
+      title={saved ? words.editTitle : words.newTitle}
+      saveTitle={words.save}
+      confirmation={words.saved}
       schema={priceEntryFormSchema}
       firstValues={() => priceEntryValues(id, known)}
-      change={(entry) => savePriceEntry(list, entry)}
+      change={(entry, edited) => savePriceEntry(list, entry, edited)}
       deletion={
         saved && !inUse
-          ? { change: deleteRecord(list, id), message: `No booking uses ${saved.name}.` }
+          ? {
+              ...words.deletion,
+              change: deleteRecord(list, id),
+              message: `No booking uses ${saved.name}.`,
+            }
           : undefined
       }
     >
       {(control, save) => (
         <>
-          <TextField control={control} name="name" label="Name" required autoFocus={!saved} />
+          <TextField
+            control={control}
+            name="name"
+            label="Name"
+            required
+            autoFocus={!saved}
+            below={(name) => (
+              <Warning message={hasNamesake(shop[list], { id, name }) && words.sameName} />
+            )}
+          />
           <TextField
             control={control}
             name="price"
@@ -71,9 +85,7 @@ export function PriceEntryDialog({ list, saved, garmentTypeId, ...handlers }: Pr
               options={[{ value: '', title: ANY_GARMENT }, ...garments]}
             />
           )}
-          {inUse && (
-            <Caption>{`Bookings use this ${noun} and keep their own price. It can be switched off but not deleted.`}</Caption>
-          )}
+          {inUse && <Caption>{words.inUse}</Caption>}
         </>
       )}
     </FormDialog>

@@ -1,14 +1,21 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { RecordList } from '@/components/RecordList';
 import { Tabs } from '@/components/Tabs';
-import { savePriceEntry, type PriceEntry, type PriceList } from '@/domain/prices/priceLists';
-import { findRecord, RECORD_NOUNS } from '@/domain/shop/lookup';
+import { Caption } from '@/components/Text';
+import {
+  ownEntries,
+  savePriceEntry,
+  type PriceEntry,
+  type PriceList,
+} from '@/domain/prices/priceLists';
+import { findRecord } from '@/domain/shop/lookup';
 import { useMoney, useShop } from '@/hooks/useStores';
 
-import { ANY_GARMENT, PriceEntryDialog } from './PriceEntryDialog';
+import { PriceEntryDialog } from './PriceEntryDialog';
+import { ANY_GARMENT, LIST_WORDS } from './words';
 import { ActiveEntryRow } from '../shared/ActiveEntryRow';
 import { PushedScreen } from '../shared/PushedScreen';
 import { useEditing } from '../shared/useEditing';
@@ -18,27 +25,31 @@ const TABS = [
   { value: 'extraServices', title: 'Additional services' },
 ] as const;
 
-const EMPTY_LINES: Record<PriceList, string> = {
-  stitchingPackages: 'A package is what you charge to stitch one garment.',
-  extraServices: 'Services are extras, such as button fitting or an alteration.',
-};
-
 export function PriceListsScreen(): ReactElement {
   const shop = useShop();
   const money = useMoney();
   const editing = useEditing<PriceEntry>();
   const [list, setList] = useState<PriceList>('stitchingPackages');
-  const noun = RECORD_NOUNS[list];
+  const words = LIST_WORDS[list];
+  const entries = useMemo(() => ownEntries(shop, list), [shop, list]);
+  const hasOneOff = entries.length < shop[list].length;
 
   return (
     <PushedScreen
       title="Price lists"
       subtitle="Saved bookings keep their prices"
       controls={<Tabs options={TABS} value={list} onChange={setList} />}
-      footer={<Button icon="add" title={`Add ${noun}`} onPress={editing.add} />}
+      footer={<Button icon="add" title={words.add} onPress={editing.add} />}
     >
       <RecordList<PriceEntry>
-        entries={shop[list]}
+        entries={entries}
+        header={
+          hasOneOff ? (
+            <Caption>
+              One-off jobs are not listed here. Each has its price typed on its booking.
+            </Caption>
+          ) : undefined
+        }
         view={list}
         renderRow={(entry) => (
           <ActiveEntryRow
@@ -49,11 +60,11 @@ export function PriceListsScreen(): ReactElement {
                 ? (findRecord(shop, 'garmentTypes', entry.garmentTypeId)?.name ?? ANY_GARMENT)
                 : undefined
             }
-            setActive={(active) => savePriceEntry(list, { ...entry, active })}
+            setActive={(active) => savePriceEntry(list, entry, { active })}
             onEdit={() => editing.edit(entry)}
           />
         )}
-        empty={<EmptyState icon="prices" title={`No ${noun}s yet`} line={EMPTY_LINES[list]} />}
+        empty={<EmptyState icon="prices" title={words.emptyTitle} line={words.emptyLine} />}
       />
       {editing.open && (
         <PriceEntryDialog list={list} saved={editing.open.saved} onClose={editing.close} />

@@ -1,12 +1,20 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { ChipField, wordOptions } from '@/components/form/ChipField';
 import { TextField } from '@/components/form/TextField';
+import { Warning } from '@/components/Notice';
 import { Caption } from '@/components/Text';
 import { CATEGORIES, UNITS } from '@/domain/schema/records';
 import { findRecord } from '@/domain/shop/lookup';
-import { productFormSchema, productValues, saveProduct } from '@/domain/stock/products';
+import {
+  productFormSchema,
+  productValues,
+  relabelling,
+  saveProduct,
+} from '@/domain/stock/products';
+import { hasNamesake } from '@/domain/values/namesake';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useRecordId, useShop } from '@/hooks/useStores';
@@ -27,10 +35,16 @@ export function ProductEditorScreen({
   );
   const { control } = form;
   const guard = useLeaveGuard(form.formState.isDirty);
+  const [unitQuestion, setUnitQuestion] = useState<string>();
   const saving = useSaveForm(form, {
     schema: productFormSchema,
     change: saveProduct,
     confirmation: 'Product saved',
+    mayProceed: (product) => {
+      const question = relabelling(shop, product);
+      setUnitQuestion(question);
+      return question === undefined;
+    },
     onSaved: () => {
       guard.release();
       if (isNew) navigation.replace('Product', { id });
@@ -46,7 +60,20 @@ export function ProductEditorScreen({
       guard={guard}
     >
       <Card>
-        <TextField control={control} name="name" label="Name" required autoFocus={isNew} />
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          required
+          autoFocus={isNew}
+          below={(name) => (
+            <Warning
+              message={
+                hasNamesake(shop.products, { id, name }) && 'Another product already has this name.'
+              }
+            />
+          )}
+        />
         <ChipField
           control={control}
           name="category"
@@ -64,6 +91,19 @@ export function ProductEditorScreen({
         />
         <TextField control={control} name="notes" label="Notes" kind="notes" />
       </Card>
+      {unitQuestion !== undefined && (
+        <ConfirmDialog
+          title="Change the unit?"
+          message={unitQuestion}
+          yes="Change unit"
+          no="Keep editing"
+          onYes={() => {
+            setUnitQuestion(undefined);
+            saving.saveAnyway();
+          }}
+          onNo={() => setUnitQuestion(undefined)}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DiscardDialog } from '@/components/ConfirmDialog';
+import { ChipField } from '@/components/form/ChipField';
 import { TextField } from '@/components/form/TextField';
 import { ErrorText } from '@/components/Notice';
 import { Caption } from '@/components/Text';
@@ -12,13 +13,18 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useZodForm } from '@/hooks/useZodForm';
 
+const LENGTH_UNITS = [
+  { value: 'in', title: 'Inches' },
+  { value: 'cm', title: 'Centimetres' },
+];
+
 export function ShopDetailsCard({ settings }: { settings: Settings }): ReactElement {
   const form = useZodForm(settingsFormSchema, () => settingsValues(settings));
   const { control } = form;
   const guard = useLeaveGuard(form.formState.isDirty);
   const { save, saving, failure } = useSaveForm(form, {
     schema: settingsFormSchema,
-    change: saveSettings,
+    change: (_all, edited) => saveSettings(edited),
     confirmation: 'Settings saved',
     onSaved: (saved) => form.reset(settingsValues({ ...settings, ...saved })),
   });
@@ -26,6 +32,14 @@ export function ShopDetailsCard({ settings }: { settings: Settings }): ReactElem
   return (
     <Card title="Your shop">
       <TextField control={control} name="shopName" label="Shop name" kind="name" />
+      <TextField control={control} name="shopPhone" label="Shop phone" kind="phone" />
+      <TextField control={control} name="shopAddress" label="Shop address" kind="notes" />
+      <TextField
+        control={control}
+        name="slipFooter"
+        label="Footer line"
+        below={() => <Caption>The last line of every customer’s slip.</Caption>}
+      />
       <TextField
         control={control}
         name="currencySymbol"
@@ -33,6 +47,8 @@ export function ShopDetailsCard({ settings }: { settings: Settings }): ReactElem
         required
         below={() => <Caption>Changing it converts no amounts.</Caption>}
       />
+      <ChipField control={control} name="lengthUnit" label="Measure in" options={LENGTH_UNITS} />
+      <Caption>Saved measurements keep the unit they were taken in.</Caption>
       <TextField
         control={control}
         name="defaultReorderLevel"

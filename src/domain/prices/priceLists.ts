@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { withRecord } from '../arrays/edit';
+import { withEdits } from '../arrays/edit';
 import { stitchingPackageSchema, type StitchingPackage } from '../schema/records';
 import { typedMoney, typedOptional } from '../schema/typed';
-import type { Change } from '../shop/shop';
+import type { Change, Shop } from '../shop/shop';
 import { moneyAsTyped } from '../values/format';
 
 export type PriceList = 'stitchingPackages' | 'extraServices';
@@ -31,9 +31,17 @@ export function priceEntryValues(id: string, known: Partial<PriceEntry> = {}): P
   };
 }
 
-export function savePriceEntry(list: PriceList, { garmentTypeId, ...entry }: PriceEntry): Change {
-  return (shop) =>
-    list === 'stitchingPackages'
-      ? { stitchingPackages: withRecord(shop.stitchingPackages, { ...entry, garmentTypeId }) }
-      : { extraServices: withRecord(shop.extraServices, entry) };
+export function savePriceEntry(
+  list: PriceList,
+  input: PriceEntry,
+  edited: Partial<PriceEntry> = input,
+): Change {
+  const { id, name, price, active } = input;
+  const fresh = list === 'stitchingPackages' ? input : { id, name, price, active };
+  return (shop) => ({ [list]: withEdits<PriceEntry>(shop[list], fresh, edited) });
+}
+
+/** In the order entered, without the package that the app makes, which is not the shop's to change. */
+export function ownEntries(shop: Shop, list: PriceList): PriceEntry[] {
+  return shop[list].filter((entry: PriceEntry) => !entry.oneOff);
 }

@@ -49,37 +49,61 @@ function withEntries(
   shop: Shop,
   productId: string,
   stockEntries: readonly StockEntry[],
-  written?: StockEntry,
+  refusalFor: (shortfall: StockStep, steps: readonly StockStep[]) => Refusal,
 ): Partial<Shop> {
   const product = requireRecord(shop, 'products', productId);
   const steps = historyOf(stockEntries, productId);
   const shortfall = firstShortfall(steps);
-  if (shortfall) {
-    const available = written?.type === 'out' ? availableFor(written, steps) : -1;
-    throw new Refusal(
-      written && available >= 0 && available < written.quantity
-        ? `Only ${formatMeasure(available)} available`
-        : `That would take the stock below 0 on ${formatDay(shortfall.entry.date)}`,
-      written && 'quantity',
-    );
-  }
+  if (shortfall) throw refusalFor(shortfall, steps);
   return {
     stockEntries,
     products: withRecord(shop.products, { ...product, onHand: levelAfter(steps) }),
   };
 }
 
-export function saveStockEntry(entry: StockEntry): Change {
+function belowZero({ entry }: StockStep): string {
+  return `That would take the stock below 0 on ${formatDay(entry.date)}`;
+}
+
+/** Undefined if a smaller quantity would not help. */
+function onlyAvailable(
+  entry: StockEntry,
+  steps: readonly StockStep[],
+  today: Day,
+): string | undefined {
+  if (entry.type !== 'out') return undefined;
+  const available = availableFor(entry, steps);
+  if (available < 0 || available >= entry.quantity) return undefined;
+  return entry.date < today
+    ? `Only ${formatMeasure(available)} available on ${formatDay(entry.date)}`
+    : `Only ${formatMeasure(available)} available`;
+}
+
+export function saveStockEntry(input: StockEntry, edited: Partial<StockEntry> = input): Change {
   return (shop, { today }) => {
+    const saved = findRecord(shop, 'stockEntries', input.id);
+    const entry = saved ? { ...saved, ...edited } : input;
     const problem = entryQuantityProblem(entry);
     if (problem) throw new Refusal(problem, 'quantity');
-    if (entry.date > today && entry.date !== findRecord(shop, 'stockEntries', entry.id)?.date) {
+    if (entry.date > today && entry.date !== saved?.date) {
       throw new Refusal('Date cannot be in the future', 'date');
     }
-    return withEntries(shop, entry.productId, withRecord(shop.stockEntries, entry), entry);
+    return withEntries(
+      shop,
+      entry.productId,
+      withRecord(shop.stockEntries, entry),
+      (shortfall, steps) =>
+        new Refusal(onlyAvailable(entry, steps, today) ?? belowZero(shortfall), 'quantity'),
+    );
   };
 }
 
 export function deleteStockEntry({ id, productId }: StockEntry): Change {
-  return (shop) => withEntries(shop, productId, withoutRecord(shop.stockEntries, id));
+  return (shop) =>
+    withEntries(
+      shop,
+      productId,
+      withoutRecord(shop.stockEntries, id),
+      (shortfall) => new Refusal(belowZero(shortfall)),
+    );
 }

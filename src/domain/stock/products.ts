@@ -1,13 +1,15 @@
 import type { z } from 'zod';
 
-import { withoutRecord, withRecord } from '../arrays/edit';
+import { withEdits } from '../arrays/edit';
 import { rememberEach } from '../arrays/remember';
+import { inNameOrder } from '../arrays/sorted';
 import { productSchema, type Product, type Settings } from '../schema/records';
 import { typedMeasure, typedOptional } from '../schema/typed';
+import { deleteRecord } from '../shop/deletion';
 import { findRecord } from '../shop/lookup';
-import type { Change } from '../shop/shop';
-import { formatMeasure } from '../values/format';
-import { capitalised, compareText, fold } from '../values/text';
+import type { Change, Shop } from '../shop/shop';
+import { countOf, formatMeasure } from '../values/format';
+import { capitalised } from '../values/text';
 
 export const productFormSchema = productSchema.omit({ onHand: true }).extend({
   reorderLevel: typedMeasure('Reorder level', productSchema.shape.reorderLevel),
@@ -27,18 +29,24 @@ export function productValues(id: string, settings: Settings, saved?: Product): 
   };
 }
 
-export function saveProduct(input: Omit<Product, 'onHand'>): Change {
-  return (shop) => {
-    const onHand = findRecord(shop, 'products', input.id)?.onHand ?? 0;
-    return { products: withRecord(shop.products, { ...input, onHand }) };
-  };
+export type ProductInput = Omit<Product, 'onHand'>;
+
+export function saveProduct(input: ProductInput, edited: Partial<ProductInput> = input): Change {
+  return (shop) => ({ products: withEdits(shop.products, { ...input, onHand: 0 }, edited) });
 }
 
 export function deleteProduct(id: string): Change {
-  return (shop) => ({
-    products: withoutRecord(shop.products, id),
-    stockEntries: shop.stockEntries.filter(({ productId }) => productId !== id),
-  });
+  return deleteRecord('products', id);
+}
+
+/** What a change of unit would relabel, for the user to confirm. Undefined if there is nothing. */
+export function relabelling(shop: Shop, { id, unit }: ProductInput): string | undefined {
+  const saved = findRecord(shop, 'products', id);
+  if (!saved || saved.unit === unit) return undefined;
+  const entries = shop.stockEntries.filter(({ productId }) => productId === id).length;
+  if (entries === 0) return undefined;
+  const [before, after] = [saved.unit, unit].map((each) => formatStock(saved.onHand, each));
+  return `${before} on hand will read ${after}. The reorder level and ${countOf(entries, 'stock entry', 'stock entries')} are relabelled too. No quantity is converted.`;
 }
 
 export function isLowStock({ onHand, reorderLevel }: Product): boolean {
@@ -46,10 +54,7 @@ export function isLowStock({ onHand, reorderLevel }: Product): boolean {
 }
 
 export const productsByName = rememberEach((products: readonly Product[]): readonly Product[] =>
-  products
-    .map((product) => ({ product, key: fold(product.name) }))
-    .sort((left, right) => compareText(left.key, right.key))
-    .map(({ product }) => product),
+  inNameOrder(products),
 );
 
 function shareLeft({ onHand, reorderLevel }: Product): number {
