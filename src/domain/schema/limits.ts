@@ -21,5 +21,5 @@ export const LIMITS = {
   length: 999,
   itemNotes: 500,
   notes: 2_000,
-  backupMegabytes: 150,
+  backupMegabytes: 400,
 } as const;
