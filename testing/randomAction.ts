@@ -215,6 +215,10 @@ export const ACTIONS: Record<string, Maker> = {
     saveSettings(
       settingsFormSchema.parse({
         shopName: maybeWord(random),
+        shopPhone: random.pick(['', '022 2345 6789']),
+        shopAddress: maybeWord(random),
+        slipFooter: maybeWord(random),
+        lengthUnit: random.pick(['in', 'cm']),
         currencySymbol: random.pick(['₹', 'Rs', '$']),
         defaultReorderLevel: random.pick(MEASURES),
       }),
