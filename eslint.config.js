@@ -9,7 +9,7 @@ const LAYERS = {
   stores: ['domain', 'storage'],
   hooks: ['domain', 'stores'],
   components: ['domain', 'theme'],
-  services: ['domain', 'storage', 'stores/services.ts'],
+  services: ['domain', 'theme', 'storage', 'stores/services.ts'],
 };
 
 const zones = Object.entries(LAYERS).flatMap(([layer, allowed]) => [

@@ -14,7 +14,9 @@ import { CustomerEditorScreen } from './customers/CustomerEditorScreen';
 import { CustomerScreen } from './customers/CustomerScreen';
 import { CustomersScreen } from './customers/CustomersScreen';
 import { GarmentsScreen } from './garments/GarmentsScreen';
+import { behindHistoryGate } from './HistoryGate';
 import { HomeScreen } from './home/HomeScreen';
+import { PaperScreen } from './papers/PaperScreen';
 import { PriceListsScreen } from './price-lists/PriceListsScreen';
 import { ProductEditorScreen } from './products/ProductEditorScreen';
 import { ProductScreen } from './products/ProductScreen';
@@ -28,6 +30,7 @@ const Stack = createNativeStackNavigator<Routes>();
 const SCREEN_OPTIONS = { headerShown: false, animation: 'none', freezeOnBlur: true } as const;
 const KEEP_PAGE_TITLE = { enabled: false };
 
+/** `getComponent` leaves each screen's code unrun until the screen is first opened. */
 export function Navigator(): ReactElement {
   const { shop } = useStores();
   useFollowToday();
@@ -38,21 +41,27 @@ export function Navigator(): ReactElement {
       documentTitle={KEEP_PAGE_TITLE}
       onStateChange={shop.refreshToday}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={frozenOffScreen}>
-        <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="Bookings" component={BookingsScreen} />
-        <Stack.Screen name="Booking" component={BookingScreen} />
-        <Stack.Screen name="NewBooking" component={NewBookingScreen} />
-        <Stack.Screen name="EditBooking" component={EditBookingScreen} />
-        <Stack.Screen name="Customers" component={CustomersScreen} />
-        <Stack.Screen name="Customer" component={CustomerScreen} />
-        <Stack.Screen name="CustomerEditor" component={CustomerEditorScreen} />
-        <Stack.Screen name="Garments" component={GarmentsScreen} />
-        <Stack.Screen name="Products" component={ProductsScreen} />
-        <Stack.Screen name="Product" component={ProductScreen} />
-        <Stack.Screen name="ProductEditor" component={ProductEditorScreen} />
-        <Stack.Screen name="PriceLists" component={PriceListsScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={({ route, children }) =>
+          frozenOffScreen({ children: behindHistoryGate(route.name, children) })
+        }
+      >
+        <Stack.Screen name="Home" getComponent={() => HomeScreen} />
+        <Stack.Screen name="Bookings" getComponent={() => BookingsScreen} />
+        <Stack.Screen name="Booking" getComponent={() => BookingScreen} />
+        <Stack.Screen name="NewBooking" getComponent={() => NewBookingScreen} />
+        <Stack.Screen name="EditBooking" getComponent={() => EditBookingScreen} />
+        <Stack.Screen name="Paper" getComponent={() => PaperScreen} />
+        <Stack.Screen name="Customers" getComponent={() => CustomersScreen} />
+        <Stack.Screen name="Customer" getComponent={() => CustomerScreen} />
+        <Stack.Screen name="CustomerEditor" getComponent={() => CustomerEditorScreen} />
+        <Stack.Screen name="Garments" getComponent={() => GarmentsScreen} />
+        <Stack.Screen name="Products" getComponent={() => ProductsScreen} />
+        <Stack.Screen name="Product" getComponent={() => ProductScreen} />
+        <Stack.Screen name="ProductEditor" getComponent={() => ProductEditorScreen} />
+        <Stack.Screen name="PriceLists" getComponent={() => PriceListsScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { BookingFilter } from '@/domain/bookings/queries';
+import type { PaperRequest } from '@/domain/papers/request';
 
 export type Routes = {
   Home: undefined;
@@ -16,10 +17,7 @@ export type Routes = {
   Customer: { id: string };
   CustomerEditor: { id: string } | undefined;
   DayBook: { day: string } | undefined;
-  Paper:
-    | { kind: 'slip' | 'ticket' | 'ready'; bookingId: string }
-    | { kind: 'reminder'; customerId: string }
-    | { kind: 'openOrders' };
+  Paper: PaperRequest;
   Garments: undefined;
   Products: { lowOnly: boolean } | undefined;
   Product: { id: string };

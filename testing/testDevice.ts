@@ -38,6 +38,7 @@ export class TestDevice<
       storage: { ...this.place, claim: async () => undefined },
       now: () => new Date(`${TODAY}T12:00`),
       newId: this.newId,
+      outlets: { composeSms: async () => undefined, print: async () => undefined },
       dial: async (phone) => void this.dialled.push(phone),
       files: this.files(),
     };

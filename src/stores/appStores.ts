@@ -9,7 +9,7 @@ import type { Services } from './services';
 import { createShopStore, type ShopStore } from './shopStore';
 import { createWholeShop, type WholeShop } from './wholeShop';
 
-export interface AppStores extends Pick<Services, 'newId' | 'dial'> {
+export interface AppStores extends Pick<Services, 'newId' | 'dial' | 'outlets'> {
   launch: LaunchStore;
   shop: ShopStore;
   draft: DraftStore;
@@ -19,7 +19,7 @@ export interface AppStores extends Pick<Services, 'newId' | 'dial'> {
 }
 
 export function createAppStores(services: Services): AppStores {
-  const { storage, files, newId, dial } = services;
+  const { storage, files, newId, dial, outlets } = services;
   const repository = createRepository(storage, services);
   const enqueue = createQueue();
   const shop = createShopStore(repository, enqueue, services);
@@ -40,6 +40,7 @@ export function createAppStores(services: Services): AppStores {
     wholeShop,
     newId,
     dial,
+    outlets,
     shareFile: (file) => shareText(files, file),
     start,
   };

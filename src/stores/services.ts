@@ -1,4 +1,5 @@
 import type { Files } from '@/domain/files/files';
+import type { Outlets } from '@/domain/papers/outlets';
 import type { StoragePlace } from '@/storage/keyValueStore';
 
 export interface DeviceStorage extends StoragePlace {
@@ -10,6 +11,7 @@ export interface DeviceStorage extends StoragePlace {
 export interface Services {
   storage: DeviceStorage;
   files: Files;
+  outlets: Outlets;
   now: () => Date;
   newId: () => string;
   dial: (phone: string) => Promise<void>;
