@@ -17,6 +17,9 @@ interface Props<Values extends FieldValues, Output> {
   noun?: string;
   saveTitle?: string;
   confirmation?: string;
+  toastAction?: SaveOptions<Output>['toastAction'];
+  /** Buttons in place of Save, for a form that can be saved in more than one way. */
+  answers?: Props<Values, Output>['children'];
   schema: z.ZodType<Output, Values>;
   firstValues: () => Values;
   change: SaveOptions<Output>['change'];
@@ -54,6 +57,7 @@ export function FormDialog<Values extends FieldValues, Output>(
     schema,
     change,
     confirmation,
+    toastAction: props.toastAction,
     onSaved: (output) => {
       onSaved?.(output);
       onClose();
@@ -85,7 +89,7 @@ export function FormDialog<Values extends FieldValues, Output>(
           <ErrorText message={failure} />
           <ButtonRow>
             <Button kind="secondary" title="Cancel" onPress={close} />
-            <Button title={saveTitle} onPress={save} />
+            {props.answers?.(form.control, save) ?? <Button title={saveTitle} onPress={save} />}
           </ButtonRow>
         </>
       }

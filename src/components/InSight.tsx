@@ -25,7 +25,7 @@ export function InSight({ ref, children, ...rest }: ComponentProps<typeof Column
   useImperativeHandle(ref, () => own.current as View, []);
   const parts = useMemo(() => [...outer, own], [outer]);
   return (
-    <Column gap="close" {...rest} ref={own} collapsable={false}>
+    <Column gap="close" {...rest} ref={own} collapsable={false} testID="in-sight">
       <PartsContext value={parts}>{children}</PartsContext>
     </Column>
   );

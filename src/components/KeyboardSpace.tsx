@@ -10,6 +10,7 @@ import {
 import {
   Keyboard,
   KeyboardAvoidingView,
+  Platform,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -34,7 +35,7 @@ function useIsKeyboardUp(): boolean {
       Keyboard.addListener('keyboardDidHide', () => {
         setIsUp(false);
         // Android's Back hides the keyboard and leaves the field focused, and `focus()` skips such a field.
-        Keyboard.dismiss();
+        if (Platform.OS === 'android') Keyboard.dismiss();
       }),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());

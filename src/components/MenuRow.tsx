@@ -49,18 +49,6 @@ export function MenuRow(props: Props): ReactElement {
   );
 }
 
-export function MenuLink({
-  caption,
-  ...rest
-}: {
-  title: string;
-  caption: string;
-  icon: IconName;
-  onPress: () => void;
-}): ReactElement {
-  return <MenuRow {...rest} hint={caption} />;
-}
-
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.gutter, paddingVertical: space.between },
 });

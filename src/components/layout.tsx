@@ -30,8 +30,6 @@ export function Row({ gap = 'close', spread, wrap, style, ...rest }: RowProps): 
   );
 }
 
-export const Rule = Divider;
-
 export function Divider(): ReactElement {
   return <View style={styles.divider} />;
 }

@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import { Refusal } from '@/domain/shop/refusal';
 import type { Change } from '@/domain/shop/shop';
 
-import { confirmDone, messageOf } from './notify';
+import { confirmDone, messageOf, type ToastAction } from './notify';
 import { useMendedErrors } from './useMendedErrors';
 import { useWrite } from './useWrite';
 
@@ -20,6 +20,8 @@ export interface SaveOptions<Output> {
   /** `edited` holds only the fields that the user changed, to be laid over the latest record. */
   change: (output: Output, edited: Partial<Output>) => Change;
   confirmation: string;
+  /** Offered beside the confirmation. */
+  toastAction?: ToastAction;
   onSaved: (output: Output) => void;
   /** Asked last, once the form is valid. False leaves it open and unsaved. */
   mayProceed?: (output: Output) => boolean;
@@ -50,7 +52,7 @@ function editedFields<Values extends FieldValues, Output>(
 /** Validates and saves a form. Whatever goes wrong, the form stays as it was typed. */
 export function useSaveForm<Values extends FieldValues, Output>(
   form: Form<Values, Output>,
-  { schema, change, confirmation, onSaved, mayProceed, reveal }: SaveOptions<Output>,
+  { schema, change, confirmation, toastAction, onSaved, mayProceed, reveal }: SaveOptions<Output>,
 ): Saving {
   const writeChange = useWrite();
   const [saving, setSaving] = useState(false);
@@ -83,7 +85,7 @@ export function useSaveForm<Values extends FieldValues, Output>(
     try {
       await writeChange(change(output, editedFields(form, output)), () => {
         if (isOpen.current) onSaved(output);
-        confirmDone(confirmation);
+        confirmDone(confirmation, ...(toastAction ? [toastAction] : []));
       });
     } catch (error) {
       if (error instanceof Refusal && error.field) {

@@ -46,12 +46,14 @@ const StepButton = memo(function StepButton({
 interface Props<Values extends FieldValues> extends FieldProps<Values> {
   /** Names the two buttons: "Increase quantity". */
   noun: string;
+  /** The text one step on, for a count with other limits than a line's quantity. */
+  stepped?: typeof steppedQuantity;
   /** Shown beside the stepper: what the line comes to. */
   children: ReactNode;
 }
 
 export function StepperField<Values extends FieldValues>(props: Props<Values>): ReactElement {
-  const { label, required, noun, children } = props;
+  const { label, required, noun, stepped = steppedQuantity, children } = props;
   const { value, error, onChange, frameRef, inputRef, onBlur } = useField(props);
 
   const latest = useRef(value);
@@ -59,12 +61,12 @@ export function StepperField<Values extends FieldValues>(props: Props<Values>): 
     latest.current = value;
   });
   const onStep = useCallback(
-    (step: 1 | -1) => onChange(steppedQuantity(latest.current, step)),
-    [onChange],
+    (step: 1 | -1) => onChange(stepped(latest.current, step)),
+    [onChange, stepped],
   );
 
   function button(step: 1 | -1): ReactElement {
-    const atLimit = steppedQuantity(value, step) === value;
+    const atLimit = stepped(value, step) === value;
     return <StepButton step={step} noun={noun} disabled={atLimit} onStep={onStep} />;
   }
 
