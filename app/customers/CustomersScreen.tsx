@@ -1,65 +1,77 @@
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { OpenerCard } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { Row } from '@/components/layout';
+import { FilterChips } from '@/components/FilterChips';
 import { RecordList } from '@/components/RecordList';
+import { Scroller } from '@/components/Scroller';
 import { SearchBox } from '@/components/SearchBox';
-import { Caption, Text } from '@/components/Text';
+import { Caption } from '@/components/Text';
+import { duesOf, type DuesPart } from '@/domain/books/dues';
 import { searchCustomers } from '@/domain/customers/search';
-import { accountOf } from '@/domain/money/account';
-import type { Customer } from '@/domain/schema/records';
 import { countOf } from '@/domain/values/format';
-import { joinPresent } from '@/domain/values/text';
-import { useMoney, useShop } from '@/hooks/useStores';
+import { useIsWhole, useShop } from '@/hooks/useStores';
 
-import { useRoutes, type RouteProps } from '../routes';
+import { CustomerRow } from './CustomerRow';
+import { DuesList } from './DuesList';
+import type { RouteProps } from '../routes';
 import { PushedScreen } from '../shared/PushedScreen';
 
-const CustomerRow = memo(function CustomerRow({ customer }: { customer: Customer }): ReactElement {
-  const money = useMoney();
-  const routes = useRoutes();
-  const { id, name, phone } = customer;
-  const { bookings, outstanding, excess } = accountOf(useShop(), id);
-  const count = countOf(bookings, 'booking');
-  const owed = `Outstanding ${money(outstanding)}`;
-  const overpaid = excess > 0 && `Advance excess ${money(excess)}`;
-  return (
-    <OpenerCard
-      label={joinPresent([name, phone, count, owed, overpaid], ', ')}
-      onPress={() => routes.push('Customer', { id })}
-    >
-      <Text as="strong">{name}</Text>
-      <Row spread wrap gap="tight">
-        <Caption as="smallFigure">{joinPresent([phone, count])}</Caption>
-        <Text
-          as={outstanding > 0 ? 'amount' : 'smallFigure'}
-          tone={outstanding > 0 ? 'bronze' : 'softInk'}
-        >
-          {owed}
-        </Text>
-      </Row>
-      {overpaid && <Caption tone="amber">{overpaid}</Caption>}
-    </OpenerCard>
-  );
-});
+type Filter = 'everyone' | DuesPart;
 
-export function CustomersScreen({ navigation }: RouteProps<'Customers'>): ReactElement {
+const FILTERS = [
+  { value: 'everyone', title: 'All' },
+  { value: 'outstanding', title: 'Owing' },
+  { value: 'handedOver', title: 'Handed over unpaid' },
+] as const;
+
+const OPENING_FILTERS = { none: 'everyone', all: 'outstanding', handedOver: 'handedOver' } as const;
+
+const NOT_FOUND = (
+  <EmptyState
+    icon="search"
+    title="No customers found"
+    line="Try part of the name, or the last digits of the phone."
+  />
+);
+
+const NO_CUSTOMERS = (
+  <EmptyState
+    icon="customers"
+    title="Add your first customer"
+    line="Add one here, or while you take a booking."
+  />
+);
+
+export function CustomersScreen({ route, navigation }: RouteProps<'Customers'>): ReactElement {
   const shop = useShop();
+  const isWhole = useIsWhole();
   const [query, setQuery] = useState('');
-  const found = useMemo(() => searchCustomers(shop, query), [shop, query]);
+  const [filter, setFilter] = useState<Filter>(OPENING_FILTERS[route.params?.owing ?? 'none']);
+  const found = useMemo(
+    () => (filter === 'everyone' ? searchCustomers(shop, query) : undefined),
+    [shop, query, filter],
+  );
+  const dues = useMemo(
+    () => (filter !== 'everyone' && isWhole ? duesOf(shop, filter, query) : undefined),
+    [shop, query, filter, isWhole],
+  );
+  const listed = found ?? dues?.customers;
+
   return (
     <PushedScreen
       title="Customers"
-      subtitle={countOf(found.length, 'customer')}
+      subtitle={listed ? countOf(listed.length, 'customer') : '…'}
       controls={
-        <SearchBox
-          label="Search customers"
-          hint="Name or phone"
-          value={query}
-          onChange={setQuery}
-        />
+        <>
+          <SearchBox
+            label="Search customers"
+            hint="Name or phone"
+            value={query}
+            onChange={setQuery}
+          />
+          <FilterChips options={FILTERS} value={filter} onChange={setFilter} />
+        </>
       }
       footer={
         <Button
@@ -69,26 +81,20 @@ export function CustomersScreen({ navigation }: RouteProps<'Customers'>): ReactE
         />
       }
     >
-      <RecordList
-        entries={found}
-        view={query}
-        renderRow={(customer) => <CustomerRow customer={customer} />}
-        empty={
-          shop.customers.length === 0 ? (
-            <EmptyState
-              icon="customers"
-              title="Add your first customer"
-              line="Add one here, or while you take a booking."
-            />
-          ) : (
-            <EmptyState
-              icon="search"
-              title="No customers found"
-              line="Try part of the name, or the last digits of the phone."
-            />
-          )
-        }
-      />
+      {found && (
+        <RecordList
+          entries={found}
+          view={query}
+          renderRow={(customer) => <CustomerRow customer={customer} />}
+          empty={shop.customers.length === 0 ? NO_CUSTOMERS : NOT_FOUND}
+        />
+      )}
+      {dues && <DuesList dues={dues} query={query} notFound={NOT_FOUND} />}
+      {!listed && (
+        <Scroller>
+          <Caption>Adding up what is owed…</Caption>
+        </Scroller>
+      )}
     </PushedScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { bookingsOfCustomer } from '../bookings/ofCustomer';
 import { accountOf, unpaidBookingsOf } from '../money/account';
-import { dueOn } from '../money/bill';
+import { dueOn, sumOf } from '../money/bill';
 import { findEntry, withEntry, type EntryInput } from '../money/entries';
 import type { Booking } from '../schema/records';
 import { Refusal } from '../shop/refusal';
@@ -14,26 +14,23 @@ export interface Share {
   stillDue: number;
 }
 
-/** One for each booking with a balance, in the order they are paid off. The last ones may be 0. */
-export function sharesOf(shop: Shop, customerId: string, sum: number): Share[] {
-  let left = sum;
-  return unpaidBookingsOf(shop, customerId).map((booking) => {
-    const due = dueOn(booking);
-    const amount = Math.min(left, due);
-    left -= amount;
-    return { booking, amount, stillDue: due - amount };
-  });
+export interface Split {
+  /** In the order they are paid off, leaving out the bookings that the sum does not reach. */
+  shares: Share[];
+  /** Below 0 if the sum is more than is owed. */
+  stillOutstanding: number;
 }
 
-export function overpaymentProblem(
-  shop: Shop,
-  customerId: string,
-  sum: number,
-): string | undefined {
-  const { outstanding } = accountOf(shop, customerId);
-  if (sum <= outstanding) return undefined;
-  const money = (paise: number): string => formatMoney(paise, shop.settings.currencySymbol);
-  return `Only ${money(outstanding)} is outstanding, so ${money(sum)} is ${money(sum - outstanding)} too much`;
+export function splitOf(shop: Shop, customerId: string, sum: number): Split {
+  const shares: Share[] = [];
+  let left = sum;
+  for (const booking of unpaidBookingsOf(shop, customerId)) {
+    const due = dueOn(booking);
+    const amount = Math.min(left, due);
+    if (amount > 0) shares.push({ booking, amount, stillDue: due - amount });
+    left -= amount;
+  }
+  return { shares, stillOutstanding: accountOf(shop, customerId).outstanding - sum };
 }
 
 /** Spreads one sum over the customer's bookings. The first share takes its id, so it saves once. */
@@ -41,17 +38,21 @@ export function payAccount(customerId: string, payment: Omit<EntryInput, 'kind'>
   return (shop, context) => {
     const theirs = bookingsOfCustomer(shop, customerId);
     if (theirs.some((booking) => findEntry(booking, 'payment', payment.id))) return {};
-    const problem = overpaymentProblem(shop, customerId, payment.amount);
-    if (problem) throw new Refusal(problem, 'amount');
 
+    const { shares, stillOutstanding } = splitOf(shop, customerId, payment.amount);
+    if (stillOutstanding < 0) {
+      const money = (paise: number): string => formatMoney(paise, shop.settings.currencySymbol);
+      throw new Refusal(
+        `Only ${money(sumOf(shares))} is outstanding, so ${money(payment.amount)} is too much`,
+        'amount',
+      );
+    }
     const bookings = shop.bookings.slice();
-    sharesOf(shop, customerId, payment.amount)
-      .filter(({ amount }) => amount > 0)
-      .forEach(({ booking, amount }, position) => {
-        const id = position === 0 ? payment.id : context.newId();
-        const paid = withEntry(booking, { ...payment, kind: 'payment', id, amount }, context, shop);
-        bookings[bookings.lastIndexOf(booking)] = { ...paid, updatedAt: context.now };
-      });
+    shares.forEach(({ booking, amount }, position) => {
+      const id = position === 0 ? payment.id : context.newId();
+      const paid = withEntry(booking, { ...payment, kind: 'payment', id, amount }, context, shop);
+      bookings[bookings.lastIndexOf(booking)] = { ...paid, updatedAt: context.now };
+    });
     return { bookings };
   };
 }

@@ -1,13 +1,25 @@
 import { liveIndex } from '../indexes/liveIndex';
 import { entriesOf, type MoneyEntry } from '../money/entries';
+import * as field from '../schema/fields';
 import { METHODS, type Booking, type Method } from '../schema/records';
 import type { Shop } from '../shop/shop';
-import { dayOf, daysAfter, momentOf, monthsAfter, type Day, type Month } from '../values/dates';
+import {
+  dayOf,
+  daysAfter,
+  momentOf,
+  monthsAfter,
+  timeOf,
+  type Day,
+  type Month,
+} from '../values/dates';
 
 /** An imported time may carry any offset, which puts its local day up to two from the one written. */
 const WRITTEN_DAYS_AWAY = 2;
 
-export interface BookRow extends MoneyEntry {
+export interface BookRow {
+  /** An imported file may use one entry's id on several bookings, so this has both. */
+  id: string;
+  entry: MoneyEntry;
   booking: Booking;
   /** The amount, below 0 for a return. */
   signed: number;
@@ -31,6 +43,13 @@ export interface DayBook extends Takings {
 export interface MonthBook extends Takings {
   /** The days on which money moved, in order. */
   days: DayBook[];
+}
+
+const DAY_RULE = field.day('Day');
+
+/** A half-typed date has no book, and nor has the last year, after which no day can be written. */
+export function hasDayBook(text: string): boolean {
+  return DAY_RULE.safeParse(text).success && text < '9999';
 }
 
 function writtenDay(instant: string): string {
@@ -76,7 +95,7 @@ function rowsBetween(shop: Shop, first: Day, after: Day): BookRow[] {
       const time = Date.parse(entry.at);
       if (time < start || time >= end) continue;
       const signed = entry.kind === 'return' ? -entry.amount : entry.amount;
-      rows.push({ ...entry, booking, signed, time });
+      rows.push({ id: booking.id + entry.kind + entry.id, entry, booking, signed, time });
     }
   }
   return rows.sort(
@@ -90,9 +109,9 @@ function takingsOf(rows: readonly BookRow[]): Takings {
     ['UPI', 0],
   ]);
   const moved = { payment: 0, return: 0 };
-  for (const { kind, method, amount, signed } of rows) {
-    sums.set(method, (sums.get(method) ?? 0) + signed);
-    moved[kind] += amount;
+  for (const { entry, signed } of rows) {
+    sums.set(entry.method, (sums.get(entry.method) ?? 0) + signed);
+    moved[entry.kind] += entry.amount;
   }
   return {
     byMethod: [...METHODS, undefined].flatMap((method) => {
@@ -103,6 +122,11 @@ function takingsOf(rows: readonly BookRow[]): Takings {
     returned: moved.return,
     net: moved.payment - moved.return,
   };
+}
+
+/** As HH:mm. An entry that was given its date afterwards has no time. */
+export function timeOfRow({ entry, time }: BookRow): string | undefined {
+  return entry.dayOnly ? undefined : timeOf(new Date(time));
 }
 
 export function dayBookOf(shop: Shop, day: Day): DayBook {

@@ -1,3 +1,4 @@
+import { matchingCustomerIds } from '../customers/search';
 import { liveIndex } from '../indexes/liveIndex';
 import { owedPartOf, type Owed } from '../money/account';
 import { dueOn } from '../money/bill';
@@ -39,13 +40,17 @@ export function owedToShop({ bookings }: Shop): Owed {
   return { ...DEBTS.of(bookings).total };
 }
 
+/** All that is owed, or only what is owed on clothes handed over. */
+export type DuesPart = 'outstanding' | 'handedOver';
+
 export interface Dues extends Owed {
+  part: DuesPart;
   customers: Customer[];
 }
 
-/** Those who owe on this part, largest first, with all that they owe. `among` narrows them. */
-export function duesOf(shop: Shop, part: keyof Owed, among?: readonly Customer[]): Dues {
-  const wanted = among && new Set(among.map(({ id }) => id));
+/** Those who owe on this part, largest first, with all that they owe. A search narrows them. */
+export function duesOf(shop: Shop, part: DuesPart, query = ''): Dues {
+  const wanted = query.trim() === '' ? undefined : matchingCustomerIds(shop, query);
   const total = nothingOwed();
   const debtors: { id: string; amount: number }[] = [];
   DEBTS.of(shop.bookings).byCustomer.forEach((owed, id) => {
@@ -57,5 +62,9 @@ export function duesOf(shop: Shop, part: keyof Owed, among?: readonly Customer[]
   });
   // The id only keeps equal debts from changing places after a save.
   debtors.sort((one, other) => other.amount - one.amount || compareText(one.id, other.id));
-  return { ...total, customers: debtors.map(({ id }) => requireRecord(shop, 'customers', id)) };
+  return {
+    ...total,
+    part,
+    customers: debtors.map(({ id }) => requireRecord(shop, 'customers', id)),
+  };
 }

@@ -1,11 +1,11 @@
 import { unparse } from 'papaparse';
 
-import { monthBookOf } from './dayBook';
+import { monthBookOf, timeOfRow } from './dayBook';
 import type { TextFile } from '../files/files';
 import { methodLabel } from '../money/entries';
 import { requireRecord } from '../shop/lookup';
 import type { Shop } from '../shop/shop';
-import { timeOf, type Month } from '../values/dates';
+import type { Month } from '../values/dates';
 
 const COLUMNS = [
   'date',
@@ -27,17 +27,17 @@ const STARTS_LIKE_A_FORMULA = /^[=+\-@\t\r]/;
 
 export function monthCsv(shop: Shop, month: Month): TextFile {
   const lines = monthBookOf(shop, month).days.flatMap(({ day, rows }) =>
-    rows.map(({ booking, kind, method, signed, time, dayOnly, note }) => [
+    rows.map((row) => [
       day,
-      dayOnly ? '' : timeOf(new Date(time)),
-      booking.number,
-      booking.oldBillNumber,
-      requireRecord(shop, 'customers', booking.customerId).name,
-      kind,
-      methodLabel(method),
+      timeOfRow(row),
+      row.booking.number,
+      row.booking.oldBillNumber,
+      requireRecord(shop, 'customers', row.booking.customerId).name,
+      row.entry.kind,
+      methodLabel(row.entry.method),
       // As a number, or a return's minus sign would be taken for the start of a formula.
-      signed / 100,
-      note,
+      row.signed / 100,
+      row.entry.note,
     ]),
   );
   return {
