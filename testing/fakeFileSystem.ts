@@ -57,6 +57,10 @@ export class File extends Entry {
     return this.content();
   }
 
+  async base64(): Promise<string> {
+    return Buffer.from(this.content()).toString('base64');
+  }
+
   open() {
     const bytes = Buffer.from(this.content());
     let offset = 0;
