@@ -10,6 +10,7 @@ import { BookingsScreen } from './bookings/BookingsScreen';
 import { BookingScreen } from './bookings/detail/BookingScreen';
 import { EditBookingScreen } from './bookings/editor/EditBookingScreen';
 import { NewBookingScreen } from './bookings/editor/NewBookingScreen';
+import { DayBookScreen } from './books/DayBookScreen';
 import { CustomerEditorScreen } from './customers/CustomerEditorScreen';
 import { CustomerScreen } from './customers/CustomerScreen';
 import { CustomersScreen } from './customers/CustomersScreen';
@@ -56,6 +57,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Customers" getComponent={() => CustomersScreen} />
         <Stack.Screen name="Customer" getComponent={() => CustomerScreen} />
         <Stack.Screen name="CustomerEditor" getComponent={() => CustomerEditorScreen} />
+        <Stack.Screen name="DayBook" component={DayBookScreen} />
         <Stack.Screen name="Garments" getComponent={() => GarmentsScreen} />
         <Stack.Screen name="Products" getComponent={() => ProductsScreen} />
         <Stack.Screen name="Product" getComponent={() => ProductScreen} />

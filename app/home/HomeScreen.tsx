@@ -14,6 +14,7 @@ import { Banner } from './Banner';
 import { CountTiles } from './CountTiles';
 import { DraftCard } from './DraftCard';
 import { LowStockCard } from './LowStockCard';
+import { TodayCard } from './TodayCard';
 
 const MENU = [
   { route: 'Bookings', icon: 'bookings', title: 'Bookings', hint: 'Active orders and history' },
@@ -29,6 +30,7 @@ const MENU = [
     title: 'Garments',
     hint: 'Types, and every piece booked',
   },
+  { route: 'DayBook', icon: 'dayBook', title: 'Day book', hint: 'Cash and UPI, day by day' },
   { route: 'Products', icon: 'products', title: 'Products', hint: 'Fabric and accessory stock' },
   { route: 'PriceLists', icon: 'prices', title: 'Price lists', hint: 'Packages and services' },
   { route: 'Settings', icon: 'settings', title: 'Settings', hint: 'Shop details and backup' },
@@ -66,6 +68,7 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
           </EmptyState>
         )}
         <CountTiles />
+        <TodayCard />
         <LowStockCard />
         <EdgeCard>
           <Divided>
