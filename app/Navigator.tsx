@@ -57,7 +57,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Customers" getComponent={() => CustomersScreen} />
         <Stack.Screen name="Customer" getComponent={() => CustomerScreen} />
         <Stack.Screen name="CustomerEditor" getComponent={() => CustomerEditorScreen} />
-        <Stack.Screen name="DayBook" component={DayBookScreen} />
+        <Stack.Screen name="DayBook" getComponent={() => DayBookScreen} />
         <Stack.Screen name="Garments" getComponent={() => GarmentsScreen} />
         <Stack.Screen name="Products" getComponent={() => ProductsScreen} />
         <Stack.Screen name="Product" getComponent={() => ProductScreen} />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { EdgeCard } from '@/components/Card';
 import { Row } from '@/components/layout';
 import { Tappable } from '@/components/Tappable';
-import { Label, Text } from '@/components/Text';
+import { Caption, Text } from '@/components/Text';
 import { FILTER_LABELS, filterBookings, type BookingFilter } from '@/domain/bookings/queries';
 import { useShop, useToday } from '@/hooks/useStores';
 import { size, space } from '@/theme/measures';
@@ -15,10 +15,10 @@ import { useRoutes } from '../routes';
 const TILES: { filter: BookingFilter; tone: Tone }[] = [
   { filter: 'DueToday', tone: 'amber' },
   { filter: 'Overdue', tone: 'red' },
+  { filter: 'Active', tone: 'ink' },
   { filter: 'Booked', tone: 'ink' },
   { filter: 'InProgress', tone: 'bronze' },
   { filter: 'Ready', tone: 'green' },
-  { filter: 'Active', tone: 'ink' },
 ];
 
 export function CountTiles(): ReactElement {
@@ -38,7 +38,7 @@ export function CountTiles(): ReactElement {
                 style={styles.tile}
               >
                 <>
-                  <Label>{FILTER_LABELS[filter]}</Label>
+                  <Caption>{FILTER_LABELS[filter]}</Caption>
                   <Text as="figure" tone={count === 0 ? 'softInk' : tone}>
                     {count}
                   </Text>
@@ -54,6 +54,7 @@ export function CountTiles(): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
-  cell: { flexGrow: 1, flexBasis: '40%' },
-  tile: { minHeight: size.header, paddingHorizontal: space.gutter, paddingVertical: space.close },
+  // Three to a row, and fewer where large text needs the room.
+  cell: { flexGrow: 1, minWidth: '31%' },
+  tile: { minHeight: size.header, paddingHorizontal: space.between, paddingVertical: space.close },
 });

@@ -10,7 +10,6 @@ import { formatDayWithWeekday } from '@/domain/values/dates';
 import { useShop, useToday } from '@/hooks/useStores';
 
 import type { RouteProps } from '../routes';
-import { Banner } from './Banner';
 import { CountTiles } from './CountTiles';
 import { DraftCard } from './DraftCard';
 import { LowStockCard } from './LowStockCard';
@@ -46,12 +45,11 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
 
   return (
     <Screen
-      title="Garment Shop Records"
+      title={settings.shopName || 'Garment Shop Records'}
       subtitle={formatDayWithWeekday(today)}
       footer={!isEmpty && newBooking}
     >
       <Scroller>
-        {settings.shopName !== '' && <Banner shopName={settings.shopName} />}
         <DraftCard />
         {isEmpty && (
           <EmptyState
