@@ -4,7 +4,7 @@ import { RecordList, type RecordListProps } from '@/components/RecordList';
 import type { Booking } from '@/domain/schema/records';
 
 import { BookingRow } from './BookingRow';
-import { CollectDialog } from './CollectDialog';
+import { HandOverDialog } from './hand-over/HandOverDialog';
 
 /** Booking rows, with the hand-over that a Ready row offers. */
 export function BookingList(props: Omit<RecordListProps<Booking>, 'renderRow'>): ReactElement {
@@ -16,7 +16,7 @@ export function BookingList(props: Omit<RecordListProps<Booking>, 'renderRow'>):
         renderRow={(booking) => <BookingRow booking={booking} onHandOver={setHandingOver} />}
       />
       {handingOver && (
-        <CollectDialog booking={handingOver} onClose={() => setHandingOver(undefined)} />
+        <HandOverDialog id={handingOver.id} onClose={() => setHandingOver(undefined)} />
       )}
     </>
   );

@@ -11,12 +11,14 @@ export function EntryLine({ entry }: { entry: MoneyEntry }): ReactElement {
   const money = useMoney();
   const { kind, amount, method, at, dayOnly, note } = entry;
   const when = dayOnly ? formatDay(dayOfInstant(at)) : formatInstant(at);
+  // An upgraded payment took its method from its note, which need not be said twice.
+  const remark = note?.toLowerCase() !== method?.toLowerCase() && note;
   return (
     <Column fill>
       <Text as="amount" tone={kind === 'return' ? 'amber' : 'ink'}>
         {kind === 'return' ? `${money(amount)} returned` : money(amount)}
       </Text>
-      <Caption>{joinPresent([methodLabel(method), when, note])}</Caption>
+      <Caption>{joinPresent([methodLabel(method), when, remark])}</Caption>
     </Column>
   );
 }

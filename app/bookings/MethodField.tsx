@@ -8,8 +8,9 @@ import { METHODS } from '@/domain/schema/records';
 const OPTIONS = wordOptions(METHODS);
 
 /** Cash, UPI or Other. */
-export function MethodField<Values extends FieldValues>(
-  props: Pick<FieldProps<Values>, 'control' | 'name'>,
-): ReactElement {
-  return <ChipField {...props} label="Method" options={OPTIONS} />;
+export function MethodField<Values extends FieldValues>({
+  label = 'Method',
+  ...field
+}: Pick<FieldProps<Values>, 'control' | 'name'> & { label?: string }): ReactElement {
+  return <ChipField {...field} label={label} options={OPTIONS} />;
 }

@@ -14,19 +14,21 @@ const STAGE_TONES = { done: 'ink', current: 'bronze', future: 'softInk' } as con
 export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactElement {
   return (
     <View role="list" aria-label="Status history">
-      {steps.map(({ status, stage, at, byUndo }, position) => {
+      {steps.map(({ status, stage, at, byUndo, passedOver }, position) => {
         const isLast = position === steps.length - 1;
         return (
           <Row key={position} role="listitem" gap="between" style={styles.step}>
             <View style={styles.rail}>
-              <View style={[styles.dot, styles[stage]]} />
+              <View style={[styles.dot, styles[stage], passedOver && styles.passedOver]} />
               {!isLast && <View style={[styles.thread, stage === 'done' && styles.sewn]} />}
             </View>
             <Column fill style={!isLast && styles.words}>
               <Text as={stage === 'future' ? 'body' : 'strong'} tone={STAGE_TONES[stage]}>
                 {byUndo ? `Back to ${STATUS_LABELS[status]}` : STATUS_LABELS[status]}
               </Text>
-              {at !== undefined && <Caption>{formatInstant(at)}</Caption>}
+              {at !== undefined && (
+                <Caption>{passedOver ? 'Passed over' : formatInstant(at)}</Caption>
+              )}
             </Column>
           </Row>
         );
@@ -40,6 +42,7 @@ const styles = StyleSheet.create({
   rail: { alignItems: 'center', paddingTop: space.tight },
   dot: { width: 14, height: 14, borderRadius: corner.round, borderColor: palette.bronze },
   done: { backgroundColor: palette.bronze },
+  passedOver: { backgroundColor: palette.ornament },
   current: { borderWidth: 3 },
   future: { borderWidth: 1, borderColor: palette.ornament },
   thread: { flex: 1, width: 2, marginBottom: -space.tight, backgroundColor: palette.hairline },

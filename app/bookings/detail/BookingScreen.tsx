@@ -3,28 +3,32 @@ import { useState, type ReactElement } from 'react';
 import { Button, ButtonRow } from '@/components/Button';
 import { Scroller } from '@/components/Scroller';
 import { isActive } from '@/domain/bookings/status';
-import { takesPayments, type MoneyEntry } from '@/domain/money/entries';
+import { takesPayments, type EntryKind, type MoneyEntry } from '@/domain/money/entries';
 import { findRecord } from '@/domain/shop/lookup';
 import { useShop } from '@/hooks/useStores';
 
 import type { RouteProps } from '../../routes';
 import { DeletedScreen, PushedScreen } from '../../shared/PushedScreen';
-import { useEditing } from '../../shared/useEditing';
 import { EndBooking, type Ending } from '../EndBooking';
 import { EntryDialog } from '../EntryDialog';
+import { ActionTiles } from './ActionTiles';
 import { BillCard } from './BillCard';
 import { GarmentsCard } from './GarmentsCard';
-import { OverviewCard } from './OverviewCard';
+import { NextStatusButton } from './NextStatusButton';
+import { NotesCard, OverviewCard } from './OverviewCard';
 import { PaymentsCard } from './PaymentsCard';
-import { NextStatusButton, StatusCard } from './Status';
+import { ProgressCard } from './ProgressCard';
+import { HandOverDialog } from '../hand-over/HandOverDialog';
 
 export function BookingScreen({ route, navigation }: RouteProps<'Booking'>): ReactElement {
   const { id } = route.params;
   const booking = findRecord(useShop(), 'bookings', id);
-  const payment = useEditing<MoneyEntry>();
+  const [entry, setEntry] = useState<MoneyEntry | EntryKind>();
+  const [handingOver, setHandingOver] = useState(false);
   const [ending, setEnding] = useState<Ending>();
-  if (!booking) return <DeletedScreen noun="booking" />;
+  if (!booking) return <DeletedScreen title="This booking has been deleted" />;
 
+  const startHandOver = (): void => setHandingOver(true);
   return (
     <PushedScreen
       title="Booking details"
@@ -32,32 +36,20 @@ export function BookingScreen({ route, navigation }: RouteProps<'Booking'>): Rea
       footer={
         takesPayments(booking) && (
           <ButtonRow oneLine>
-            <Button kind="outlined" title="Record payment" onPress={payment.add} />
-            <NextStatusButton booking={booking} />
+            <Button kind="outlined" title="Record payment" onPress={() => setEntry('payment')} />
+            <NextStatusButton booking={booking} onHandOver={startHandOver} />
           </ButtonRow>
         )
       }
     >
       <Scroller>
         <OverviewCard booking={booking} />
-        <ButtonRow>
-          <Button
-            kind="secondary"
-            icon="edit"
-            title="Edit"
-            onPress={() => navigation.navigate('EditBooking', { id })}
-          />
-          <Button
-            kind="secondary"
-            icon="repeat"
-            title="Book again"
-            onPress={() => navigation.navigate('NewBooking', { repeatOf: id })}
-          />
-        </ButtonRow>
+        <ActionTiles booking={booking} onHandOver={startHandOver} />
+        <NotesCard booking={booking} />
         <BillCard booking={booking} />
         <GarmentsCard booking={booking} />
-        <PaymentsCard booking={booking} onCorrect={payment.edit} />
-        <StatusCard booking={booking} />
+        <PaymentsCard booking={booking} onOpen={setEntry} />
+        <ProgressCard booking={booking} />
         <ButtonRow>
           {isActive(booking.status) && (
             <Button kind="secondary" title="Cancel booking" onPress={() => setEnding('cancel')} />
@@ -65,18 +57,13 @@ export function BookingScreen({ route, navigation }: RouteProps<'Booking'>): Rea
           <Button kind="danger" title="Delete" onPress={() => setEnding('delete')} />
         </ButtonRow>
       </Scroller>
-      {payment.open && (
-        <EntryDialog
-          booking={booking}
-          entry={payment.open.saved ?? 'payment'}
-          onClose={payment.close}
-        />
-      )}
+      {entry && <EntryDialog booking={booking} entry={entry} onClose={() => setEntry(undefined)} />}
+      {handingOver && <HandOverDialog id={id} onClose={() => setHandingOver(false)} />}
       {ending && (
         <EndBooking
           booking={booking}
           ending={ending}
-          onDone={() => (ending === 'delete' ? navigation.goBack() : setEnding(undefined))}
+          onDone={(ended) => (ended === 'delete' ? navigation.goBack() : setEnding(undefined))}
           onClose={() => setEnding(undefined)}
         />
       )}

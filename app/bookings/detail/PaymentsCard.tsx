@@ -1,38 +1,51 @@
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components/Button';
+import { Button, IconButton } from '@/components/Button';
 import { Card, Divided } from '@/components/Card';
 import { Row } from '@/components/layout';
 import { Caption } from '@/components/Text';
-import { entriesOf, type MoneyEntry } from '@/domain/money/entries';
+import { heldOn } from '@/domain/money/bill';
+import { entriesOf, type EntryKind, type MoneyEntry } from '@/domain/money/entries';
 import type { Booking } from '@/domain/schema/records';
 import { useMoney } from '@/hooks/useStores';
 
+import { useLatest } from './useLatest';
 import { EntryLine } from '../EntryLine';
+
+const MOST_SHOWN = 6;
 
 interface Props {
   booking: Booking;
-  onCorrect: (entry: MoneyEntry) => void;
+  onOpen: (entry: MoneyEntry | EntryKind) => void;
 }
 
-export function PaymentsCard({ booking, onCorrect }: Props): ReactElement {
-  const payments = entriesOf(booking);
+export function PaymentsCard({ booking, onOpen }: Props): ReactElement {
   const money = useMoney();
+  const entries = entriesOf(booking);
+  const { shown, showAll } = useLatest(entries, MOST_SHOWN, `Show all ${entries.length} entries`);
   return (
     <Card title="Received at shop">
-      {payments.length === 0 && <Caption>Nothing yet.</Caption>}
+      {entries.length === 0 && <Caption>Nothing yet.</Caption>}
+      {showAll}
       <Divided>
-        {payments.map((payment) => (
-          <Row key={payment.id} spread>
-            <EntryLine entry={payment} />
+        {shown.map((entry) => (
+          <Row key={`${entry.kind} ${entry.id}`} spread>
+            <EntryLine entry={entry} />
             <IconButton
               icon="edit"
-              label={`Correct payment of ${money(payment.amount)}`}
-              onPress={() => onCorrect(payment)}
+              label={
+                entry.kind === 'payment'
+                  ? `Correct payment of ${money(entry.amount)}`
+                  : `Correct return of ${money(entry.amount)}`
+              }
+              onPress={() => onOpen(entry)}
             />
           </Row>
         ))}
       </Divided>
+      {heldOn(booking) > 0 && (
+        <Button kind="bare" title="Record return" onPress={() => onOpen('return')} />
+      )}
     </Card>
   );
 }

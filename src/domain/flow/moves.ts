@@ -1,12 +1,23 @@
 import { isActive, nextStatus, stagesAhead } from '../bookings/status';
 import { updateBooking } from '../bookings/update';
-import { withPayment } from '../money/payments';
-import { balanceOf } from '../money/pricing';
-import type { Booking, Status } from '../schema/records';
+import { withEntry } from '../money/entries';
+import type { Booking, Method, Status } from '../schema/records';
 import { Refusal } from '../shop/refusal';
 import type { Change } from '../shop/shop';
 
-// Each move names the status it starts from. A second tap finds another status and does nothing.
+// Each move names the status it starts from. A second tap finds its work done, and does nothing.
+
+/** For a booking that is no longer as the user saw it. It is left alone, and a repeat is no fault. */
+export function leftAlone(booking: Booking, isRepeat: boolean): Booking {
+  if (!isRepeat) throw new Refusal('This booking has changed. Check it again');
+  return booking;
+}
+
+/** Money that changes hands as part of a move. */
+export interface Sum {
+  amount: number;
+  method?: Method;
+}
 
 /** The booking at a later status. The stages on the way enter its history as passed over. */
 export function movedTo(booking: Booking, status: Status, at: string): Booking {
@@ -25,45 +36,26 @@ export function movedTo(booking: Booking, status: Status, at: string): Booking {
   };
 }
 
-function move(
-  id: string,
-  from: Status,
-  targetOf: (booking: Booking) => Status | undefined,
-  refusal: string,
-): Change {
-  return updateBooking(id, (booking, { now }) => {
-    if (booking.status !== from) return booking;
-    const target = targetOf(booking);
-    if (!target) throw new Refusal(refusal);
-    return movedTo(booking, target, now);
-  });
-}
-
 export function advanceBooking(id: string, from: Status): Change {
-  return move(id, from, () => nextStatus(from), 'This booking has no further step');
-}
-
-export function cancelBooking(id: string, from: Status): Change {
-  const target = isActive(from) ? 'Cancelled' : undefined;
-  return move(id, from, () => target, 'Only an active booking can be cancelled');
-}
-
-export function undoLastStatus(id: string, from: Status): Change {
-  return updateBooking(id, (saved, { now }) => {
-    if (saved.status !== from) return saved;
-    const { lastMove, ...booking } = saved;
-    if (!lastMove) throw new Refusal('Only the last status change can be undone');
-    const status = lastMove.from;
-    const change = { status, at: now, byUndo: true };
-    return { ...booking, status, statusHistory: [...booking.statusHistory, change] };
+  return updateBooking(id, (booking, { now }) => {
+    const next = nextStatus(from);
+    if (booking.status !== from) return leftAlone(booking, booking.status === next);
+    if (!next) throw new Refusal('This booking has no further step');
+    return movedTo(booking, next, now);
   });
 }
 
-/** Takes the balance that the user was shown and marks the booking Collected, as one write. */
-export function collectWithBalance(id: string, amount: number): Change {
-  return updateBooking(id, (booking, { now, newId }) => {
-    if (booking.status !== 'Ready') return booking;
-    if (balanceOf(booking) !== amount) throw new Refusal('The balance has changed. Check it again');
-    return movedTo(withPayment(booking, { id: newId(), amount }, now), 'Collected', now);
+/** Whatever is held and not returned here stays with the shop. */
+export function cancelBooking(id: string, from: Status, returned?: Sum): Change {
+  return updateBooking(id, (booking, context, shop) => {
+    if (booking.status !== from) return leftAlone(booking, booking.status === 'Cancelled');
+    if (!isActive(from)) throw new Refusal('Only an active booking can be cancelled');
+    const cancelled = movedTo(booking, 'Cancelled', context.now);
+    if (!returned) return cancelled;
+    const returnId = context.newId();
+    return {
+      ...withEntry(cancelled, { ...returned, kind: 'return', id: returnId }, context, shop),
+      lastMove: { from, returnId },
+    };
   });
 }

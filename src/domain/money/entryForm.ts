@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { figuresFrom, type Standing } from './bill';
+import { amountOf, figuresFrom, heldOn, standingOf, type Standing } from './bill';
 import { withoutEntry, type EntryKind, type MoneyEntry } from './entries';
 import * as field from '../schema/fields';
 import { paymentSchema, type Booking } from '../schema/records';
@@ -31,13 +31,32 @@ export function entryValues(today: Day, saved?: MoneyEntry): EntryValues {
 /** Where the money would stand if the amount as typed were saved. */
 export function standingWith(
   booking: Booking,
-  { kind, id }: { kind: EntryKind; id: string },
+  kind: EntryKind,
   typed: string,
+  correctedId = '',
 ): Standing | undefined {
   const amount = entryFormSchema.shape.amount.safeParse(typed).data;
   if (amount === undefined) return undefined;
-  const others = withoutEntry(booking, kind, id);
+  const others = withoutEntry(booking, kind, correctedId);
   const list = kind === 'payment' ? 'payments' : 'returns';
   const dealings = { ...others, [list]: [...(others[list] ?? []), { amount }] };
   return figuresFrom(booking.priceSnapshot.total, dealings).standing;
+}
+
+export interface LikelyAmount {
+  as: 'due' | 'excess' | 'held';
+  amount: number;
+}
+
+/** What a new payment or return is most often for. */
+export function likelyAmounts(booking: Booking, kind: EntryKind): LikelyAmount[] {
+  const standing = standingOf(booking);
+  const likely: LikelyAmount[] =
+    kind === 'payment'
+      ? [{ as: 'due', amount: amountOf('balance', standing) }]
+      : [
+          { as: 'excess', amount: amountOf('excess', standing) },
+          { as: 'held', amount: heldOn(booking) },
+        ];
+  return likely.filter(({ amount }) => amount > 0);
 }

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { create } from 'zustand';
+
+import { Button } from '@/components/Button';
+import { Inset } from '@/components/Card';
+import { Dialog } from '@/components/Dialog';
+import { Text } from '@/components/Text';
+import { STATUS_LABELS } from '@/domain/bookings/status';
+import { moneyOfLastMove, undoLastMove } from '@/domain/flow/undo';
+import type { Booking } from '@/domain/schema/records';
+import { findRecord } from '@/domain/shop/lookup';
+import type { ToastAction } from '@/hooks/notify';
+import { useApply } from '@/hooks/useApply';
+import { useMoney, useShop, useStores } from '@/hooks/useStores';
+
+import { sumInWords } from './sumInWords';
+
+// A toast's Undo can be tapped after its screen has gone, so the question belongs to no screen.
+const useAsked = create<{ bookingId?: string }>(() => ({}));
+
+function close(): void {
+  useAsked.setState({ bookingId: undefined });
+}
+
+function confirmationFor({ number, status, lastMove }: Booking): string {
+  if (lastMove?.pieces) return 'Pieces taken back';
+  return `Booking ${number} is ${STATUS_LABELS[lastMove?.from ?? status]} again`;
+}
+
+/** Undoes a booking's last move: at once, or after a question if money came with the move. */
+export function useUndo(bookingId: string): ToastAction {
+  const { shop } = useStores();
+  const apply = useApply();
+  function run(): void {
+    const booking = findRecord(shop.getState().shop, 'bookings', bookingId);
+    if (!booking) return;
+    if (moneyOfLastMove(booking)) useAsked.setState({ bookingId });
+    else apply(undoLastMove(bookingId, booking.status), confirmationFor(booking));
+  }
+  return { title: 'Undo', run };
+}
+
+function Question({ bookingId }: { bookingId: string }): ReactElement | null {
+  const money = useMoney();
+  const apply = useApply();
+  const booking = findRecord(useShop(), 'bookings', bookingId);
+  const moved = booking && moneyOfLastMove(booking);
+  if (!moved) return null;
+
+  const undo = (itsMoney: 'stays' | 'goes') => (): void =>
+    apply(undoLastMove(bookingId, booking.status, itsMoney), confirmationFor(booking), close);
+
+  return (
+    <Dialog
+      title={booking.status === 'Cancelled' ? 'Undo the cancelling?' : 'Undo the hand-over?'}
+      onDismiss={close}
+      actions={<Button kind="bare" title="Not now" onPress={close} />}
+    >
+      <Text tone="softInk">This money was recorded with it. Does it go too?</Text>
+      <Inset>
+        {moved.entries.map((entry) => (
+          <Text key={entry.kind} as="amount">
+            {sumInWords(entry.kind, money(entry.amount), entry.method)}
+          </Text>
+        ))}
+        {moved.discount > 0 && <Text as="amount">{`${money(moved.discount)} discount`}</Text>}
+      </Inset>
+      <Button kind="danger" title="Undo, and remove the money" onPress={undo('goes')} />
+      <Button kind="outlined" title="Undo, but keep the money" onPress={undo('stays')} />
+    </Dialog>
+  );
+}
+
+/** Mounted once, beside the screens. */
+export function UndoQuestion(): ReactElement | null {
+  const { bookingId } = useAsked();
+  return bookingId ? <Question bookingId={bookingId} /> : null;
+}
