@@ -16,6 +16,8 @@ interface Props<Values extends FieldValues, Output> {
   title: string;
   noun?: string;
   saveTitle?: string;
+  /** In place of "Cancel", where that could be read as cancelling a booking. */
+  closeTitle?: string;
   confirmation?: string;
   toastAction?: SaveOptions<Output>['toastAction'];
   /** Buttons in place of Save, for a form that can be saved in more than one way. */
@@ -88,7 +90,7 @@ export function FormDialog<Values extends FieldValues, Output>(
         <>
           <ErrorText message={failure} />
           <ButtonRow>
-            <Button kind="secondary" title="Cancel" onPress={close} />
+            <Button kind="secondary" title={props.closeTitle ?? 'Cancel'} onPress={close} />
             {props.answers?.(form.control, save) ?? <Button title={saveTitle} onPress={save} />}
           </ButtonRow>
         </>
