@@ -15,22 +15,29 @@ function pathsIn(errors: object, above = ''): string[] {
  * would keep an error that another field mends, or a refusal that came back from a save.
  */
 export function useMendedErrors<Values extends FieldValues>(
-  { subscribe, clearErrors }: Pick<UseFormReturn<Values>, 'subscribe' | 'clearErrors'>,
+  form: Pick<UseFormReturn<Values>, 'clearErrors' | 'getValues' | 'subscribe'>,
   schema: z.ZodType,
+  onEdit?: () => void,
 ): void {
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values, errors = {} }) => {
-          const shown = pathsIn(errors);
-          if (shown.length === 0) return;
-          const earned = schema.safeParse(values).error?.issues.map(({ path }) => path.join('.'));
-          // An error about a whole list is kept at its "root".
-          const mended = shown.filter((path) => !earned?.includes(path.replace(/\.root$/, '')));
-          if (mended.length > 0) clearErrors(mended as Path<Values>[]);
-        },
-      }),
-    [subscribe, clearErrors, schema],
-  );
+  const { clearErrors, getValues, subscribe } = form;
+  useEffect(() => {
+    let last = JSON.stringify(getValues());
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values, errors = {} }) => {
+        // The form also calls back when nothing was edited, which must leave a refusal standing.
+        const current = JSON.stringify(values);
+        if (current === last) return;
+        last = current;
+        onEdit?.();
+
+        const shown = pathsIn(errors);
+        if (shown.length === 0) return;
+        const earned = schema.safeParse(values).error?.issues.map(({ path }) => path.join('.'));
+        // An error about a whole list is kept at its "root".
+        const mended = shown.filter((path) => !earned?.includes(path.replace(/\.root$/, '')));
+        if (mended.length > 0) clearErrors(mended as Path<Values>[]);
+      },
+    });
+  }, [clearErrors, getValues, subscribe, schema, onEdit]);
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -58,12 +58,8 @@ export function useSaveForm<Values extends FieldValues, Output>(
   const [saving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string>();
 
-  useMendedErrors(form, schema);
-  const { subscribe } = form;
-  useEffect(() => {
-    if (failure === undefined) return undefined;
-    return subscribe({ formState: { values: true }, callback: () => setFailure(undefined) });
-  }, [failure, subscribe]);
+  const forgetFailure = useCallback(() => setFailure(undefined), []);
+  useMendedErrors(form, schema, forgetFailure);
 
   // The user can leave during a slow save, and `onSaved` would then close some other screen.
   const isOpen = useRef(false);
@@ -100,7 +96,7 @@ export function useSaveForm<Values extends FieldValues, Output>(
   }
 
   function submit(proceed: (output: Output) => boolean): void {
-    setFailure(undefined);
+    forgetFailure();
     void form.handleSubmit(
       (output) => proceed(output) && write(output),
       () => goTo(schema.safeParse(form.getValues()).error?.issues[0]?.path.join('.') ?? ''),
