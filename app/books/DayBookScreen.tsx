@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/Button';
 import { DateInput } from '@/components/form/DateInput';
-import { Column } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { Tabs } from '@/components/Tabs';
 import { hasDayBook } from '@/domain/books/dayBook';
 import {
@@ -50,8 +51,14 @@ export function DayBookScreen({ route }: RouteProps<'DayBook'>): ReactElement {
     if (hasDayBook(chosen)) setDay(chosen);
   }
 
-  const tabs = <Tabs options={TABS} value={span} onChange={setSpan} />;
-  const exportMonth = <ExportMonth month={monthOf(day)} />;
+  const tabs = (
+    <Row wrap>
+      <Column style={styles.tabs}>
+        <Tabs options={TABS} value={span} onChange={setSpan} />
+      </Column>
+      <ExportMonth month={monthOf(day)} />
+    </Row>
+  );
 
   return (
     <PushedScreen
@@ -79,13 +86,11 @@ export function DayBookScreen({ route }: RouteProps<'DayBook'>): ReactElement {
               />
             </Column>
           }
-          action={exportMonth}
         />
       ) : (
         <MonthList
           month={monthOf(day)}
           above={tabs}
-          action={exportMonth}
           onOpenDay={(chosen) => {
             turnTo(chosen);
             setSpan('day');
@@ -95,3 +100,5 @@ export function DayBookScreen({ route }: RouteProps<'DayBook'>): ReactElement {
     </PushedScreen>
   );
 }
+
+const styles = StyleSheet.create({ tabs: { flexGrow: 1, flexBasis: '50%' } });

@@ -14,11 +14,10 @@ import { EntryDialog } from '../bookings/EntryDialog';
 interface Props {
   day: Day;
   above: ReactElement;
-  action: ReactElement;
 }
 
 /** One day's totals over its payments and returns, the latest first. */
-export function DayList({ day, above, action }: Props): ReactElement {
+export function DayList({ day, above }: Props): ReactElement {
   const shop = useShop();
   const book = useMemo(() => dayBookOf(shop, day), [shop, day]);
   const rows = useMemo(() => book.rows.slice().reverse(), [book]);
@@ -36,7 +35,6 @@ export function DayList({ day, above, action }: Props): ReactElement {
             <TakingsCard takings={book} />
           </Column>
         }
-        footer={action}
         empty={
           <EmptyState
             icon="dayBook"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
 import { monthCsv } from '@/domain/books/monthCsv';
 import type { Month } from '@/domain/values/dates';
 import { messageOf, reportProblem } from '@/hooks/notify';
@@ -10,8 +10,7 @@ export function ExportMonth({ month }: { month: Month }): ReactElement {
   const shop = useShop();
   const { shareFile } = useStores();
   return (
-    <Button
-      kind="outlined"
+    <Chip
       icon="share"
       title="Export month"
       onPress={() =>

@@ -33,12 +33,11 @@ function DayRow({ book, onPress }: { book: DayBook; onPress: () => void }): Reac
 interface Props {
   month: Month;
   above: ReactElement;
-  action: ReactElement;
   onOpenDay: (day: Day) => void;
 }
 
 /** One month's totals over those of its days, the latest first. */
-export function MonthList({ month, above, action, onOpenDay }: Props): ReactElement {
+export function MonthList({ month, above, onOpenDay }: Props): ReactElement {
   const shop = useShop();
   const book = useMemo(() => monthBookOf(shop, month), [shop, month]);
   const days = useMemo(() => book.days.map((day) => ({ ...day, id: day.day })).reverse(), [book]);
@@ -52,7 +51,6 @@ export function MonthList({ month, above, action, onOpenDay }: Props): ReactElem
         <Column gap="between">
           {above}
           <TakingsCard takings={book} />
-          {action}
         </Column>
       }
       empty={

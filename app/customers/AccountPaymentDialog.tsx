@@ -17,7 +17,7 @@ import { moneyAsTyped } from '@/domain/values/format';
 import { joinPresent } from '@/domain/values/text';
 import { useMoney, useRecordId, useShop, useToday } from '@/hooks/useStores';
 
-import { MethodField } from '../bookings/MethodField';
+import { SumFields } from '../bookings/SumFields';
 import { FormDialog } from '../shared/FormDialog';
 
 function ShareLine({ share: { booking, amount, stillDue } }: { share: Share }): ReactElement {
@@ -78,16 +78,15 @@ export function AccountPaymentDialog({ customerId, onClose }: Props): ReactEleme
       confirmation="Payment saved"
       schema={entryFormSchema}
       firstValues={() => entryValues(today)}
-      change={(fields) => payAccount(customerId, { ...fields, id })}
+      // An untouched date means today, even if the form has been open since before midnight.
+      change={(fields, edited) => payAccount(customerId, { ...fields, day: edited.day, id })}
       onClose={onClose}
     >
       {(control, save) => (
         <>
-          <TextField
+          <SumFields
             control={control}
-            name="amount"
             label="Amount received at shop"
-            kind="money"
             required
             autoFocus
             onSubmit={save}
@@ -102,7 +101,6 @@ export function AccountPaymentDialog({ customerId, onClose }: Props): ReactEleme
               )
             }
           />
-          <MethodField control={control} name="method" />
           <Preview customerId={customerId} control={control} />
           <DateField control={control} name="day" label="Date" required />
           <TextField control={control} name="note" label="Payment note" onSubmit={save} />

@@ -7,13 +7,12 @@ import { Warning } from '@/components/Notice';
 import { Caption, Text } from '@/components/Text';
 import { garmentSummary } from '@/domain/bookings/describe';
 import { isActive, STATUS_LABELS } from '@/domain/bookings/status';
-import { figuresOf } from '@/domain/money/bill';
 import type { Booking, Customer } from '@/domain/schema/records';
 import { countOf } from '@/domain/values/format';
 import { isolated, joinPresent } from '@/domain/values/text';
 import { useMoney, useShop } from '@/hooks/useStores';
 
-import { EndBooking, type Ending } from '../bookings/EndBooking';
+import { deletionWarning, EndBooking, type Ending } from '../bookings/EndBooking';
 
 const MOST_LISTED = 20;
 
@@ -26,17 +25,12 @@ function BlockingBooking({ booking, onEnd }: RowProps): ReactElement {
   const shop = useShop();
   const money = useMoney();
   const { number, status } = booking;
-  const { paid } = figuresOf(booking);
   return (
     <Inset>
       <Text as="strong">
         {joinPresent([`#${number}`, garmentSummary(shop, booking), STATUS_LABELS[status]])}
       </Text>
-      <Warning
-        message={
-          paid > 0 && `Deleting it takes the ${money(paid)} received at shop out of the day book.`
-        }
-      />
+      <Warning message={deletionWarning(booking, money)} />
       <ButtonRow>
         {isActive(status) && (
           <Button

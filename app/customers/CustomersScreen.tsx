@@ -7,7 +7,7 @@ import { RecordList } from '@/components/RecordList';
 import { Scroller } from '@/components/Scroller';
 import { SearchBox } from '@/components/SearchBox';
 import { Caption } from '@/components/Text';
-import { duesOf, type DuesPart } from '@/domain/books/dues';
+import { debtorsOf, type DuesPart } from '@/domain/books/dues';
 import { searchCustomers } from '@/domain/customers/search';
 import { countOf } from '@/domain/values/format';
 import { useIsWhole, useShop } from '@/hooks/useStores';
@@ -52,11 +52,11 @@ export function CustomersScreen({ route, navigation }: RouteProps<'Customers'>):
     () => (filter === 'everyone' ? searchCustomers(shop, query) : undefined),
     [shop, query, filter],
   );
-  const dues = useMemo(
-    () => (filter !== 'everyone' && isWhole ? duesOf(shop, filter, query) : undefined),
+  const debtors = useMemo(
+    () => (filter !== 'everyone' && isWhole ? debtorsOf(shop, filter, query) : undefined),
     [shop, query, filter, isWhole],
   );
-  const listed = found ?? dues?.customers;
+  const listed = found ?? debtors;
 
   return (
     <PushedScreen
@@ -89,7 +89,9 @@ export function CustomersScreen({ route, navigation }: RouteProps<'Customers'>):
           empty={shop.customers.length === 0 ? NO_CUSTOMERS : NOT_FOUND}
         />
       )}
-      {dues && <DuesList dues={dues} query={query} notFound={NOT_FOUND} />}
+      {debtors && filter !== 'everyone' && (
+        <DuesList debtors={debtors} part={filter} query={query} notFound={NOT_FOUND} />
+      )}
       {!listed && (
         <Scroller>
           <Caption>Adding up what is owed…</Caption>

@@ -4,38 +4,35 @@ import { Card, OpenerCard } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Figure } from '@/components/Figure';
-import { Column } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { RecordList } from '@/components/RecordList';
 import { Caption, Text } from '@/components/Text';
-import type { Dues, DuesPart } from '@/domain/books/dues';
+import { owedToShop, type Debtor, type DuesPart } from '@/domain/books/dues';
 import { accountOf, OWED_LABELS } from '@/domain/money/account';
 import { STANDING_LABELS } from '@/domain/money/bill';
-import type { Customer } from '@/domain/schema/records';
+import { requireRecord } from '@/domain/shop/lookup';
 import { joinPresent } from '@/domain/values/text';
 import { useMoney, useShop } from '@/hooks/useStores';
 
 import { OwedFigures } from './AccountCard';
 import { useRoutes } from '../routes';
 
-interface RowProps {
-  customer: Customer;
-  part: DuesPart;
-}
-
-const DueRow = memo(function DueRow({ customer, part }: RowProps): ReactElement {
+const DueRow = memo(function DueRow({ id, amount }: Debtor): ReactElement {
+  const shop = useShop();
   const money = useMoney();
   const routes = useRoutes();
-  const { id, name, phone } = customer;
-  const account = accountOf(useShop(), id);
-  const owed = `${OWED_LABELS[part]} ${money(account[part])}`;
-  const details = (['handedOver', 'inHand'] as const)
-    .filter((other) => other !== part && account[other] > 0)
-    .map((other) => `${OWED_LABELS[other]} ${money(account[other])}`);
-  if (account.excess > 0) details.push(`${STANDING_LABELS.excess} ${money(account.excess)}`);
+  const { name, phone } = requireRecord(shop, 'customers', id);
+  const account = accountOf(shop, id);
+  const details = [
+    { label: OWED_LABELS.handedOver, sum: account.handedOver },
+    { label: OWED_LABELS.inHand, sum: account.inHand },
+    { label: STANDING_LABELS.excess, sum: account.excess },
+  ].flatMap(({ label, sum }) => (sum > 0 ? `${label} ${money(sum)}` : []));
+  const outstanding = `${OWED_LABELS.outstanding} ${money(account.outstanding)}`;
 
   return (
     <OpenerCard
-      label={joinPresent([name, phone, owed, ...details], ', ')}
+      label={joinPresent([name, phone, outstanding, ...details], ', ')}
       onPress={() => routes.push('Customer', { id })}
       beside={
         <Chip
@@ -45,12 +42,14 @@ const DueRow = memo(function DueRow({ customer, part }: RowProps): ReactElement 
         />
       }
     >
-      <Text as="strong">{name}</Text>
-      <Column>
+      <Row spread wrap gap="tight">
+        <Text as="strong">{name}</Text>
         <Text as="amount" tone="bronze">
-          {owed}
+          {money(amount)}
         </Text>
-        {[...details, phone].map((line) => (
+      </Row>
+      <Column>
+        {[phone, ...details].map((line) => (
           <Caption key={line} as="smallFigure">
             {line}
           </Caption>
@@ -60,42 +59,46 @@ const DueRow = memo(function DueRow({ customer, part }: RowProps): ReactElement 
   );
 });
 
+function TotalCard({ part }: { part: DuesPart }): ReactElement {
+  const money = useMoney();
+  const owed = owedToShop(useShop());
+  return (
+    <Card>
+      {part === 'outstanding' ? (
+        <OwedFigures owed={owed} />
+      ) : (
+        <Figure large label={OWED_LABELS[part]} value={money(owed[part])} tone="bronze" />
+      )}
+    </Card>
+  );
+}
+
 interface Props {
-  dues: Dues;
+  debtors: readonly Debtor[];
+  part: DuesPart;
   query: string;
   /** Shown when a search finds no one. */
   notFound: ReactElement;
 }
 
-/** Those who owe, under what they owe together. */
-export function DuesList({ dues, query, notFound }: Props): ReactElement {
-  const { part } = dues;
-  const money = useMoney();
+const NO_DEBTORS = (
+  <EmptyState
+    icon="chosen"
+    title="Nothing to collect"
+    line="Customers with a balance will be listed here, the largest first."
+  />
+);
+
+/** Those who owe, under the shop's total, which makes way for the results of a search. */
+export function DuesList({ debtors, part, query, notFound }: Props): ReactElement {
+  const isSearching = query.trim() !== '';
   return (
     <RecordList
-      entries={dues.customers}
+      entries={debtors}
       view={`${part} ${query}`}
-      renderRow={(customer) => <DueRow customer={customer} part={part} />}
-      header={
-        <Card>
-          {part === 'outstanding' ? (
-            <OwedFigures owed={dues} />
-          ) : (
-            <Figure large label={OWED_LABELS[part]} value={money(dues[part])} tone="bronze" />
-          )}
-        </Card>
-      }
-      empty={
-        query.trim() === '' ? (
-          <EmptyState
-            icon="chosen"
-            title="Nothing to collect"
-            line="Customers with a balance will be listed here, the largest first."
-          />
-        ) : (
-          notFound
-        )
-      }
+      renderRow={(debtor) => <DueRow {...debtor} />}
+      header={isSearching ? undefined : <TotalCard part={part} />}
+      empty={isSearching ? notFound : NO_DEBTORS}
     />
   );
 }

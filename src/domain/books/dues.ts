@@ -2,8 +2,7 @@ import { matchingCustomerIds } from '../customers/search';
 import { liveIndex } from '../indexes/liveIndex';
 import { owedPartOf, type Owed } from '../money/account';
 import { dueOn } from '../money/bill';
-import type { Booking, Customer } from '../schema/records';
-import { requireRecord } from '../shop/lookup';
+import type { Booking } from '../schema/records';
 import type { Shop } from '../shop/shop';
 import { compareText } from '../values/text';
 
@@ -43,28 +42,19 @@ export function owedToShop({ bookings }: Shop): Owed {
 /** All that is owed, or only what is owed on clothes handed over. */
 export type DuesPart = 'outstanding' | 'handedOver';
 
-export interface Dues extends Owed {
-  part: DuesPart;
-  customers: Customer[];
+export interface Debtor {
+  /** The customer's. */
+  id: string;
+  amount: number;
 }
 
-/** Those who owe on this part, largest first, with all that they owe. A search narrows them. */
-export function duesOf(shop: Shop, part: DuesPart, query = ''): Dues {
+/** Those who owe on this part, largest first. A search narrows them. */
+export function debtorsOf(shop: Shop, part: DuesPart, query = ''): Debtor[] {
   const wanted = query.trim() === '' ? undefined : matchingCustomerIds(shop, query);
-  const total = nothingOwed();
-  const debtors: { id: string; amount: number }[] = [];
+  const debtors: Debtor[] = [];
   DEBTS.of(shop.bookings).byCustomer.forEach((owed, id) => {
-    if (owed[part] === 0 || (wanted && !wanted.has(id))) return;
-    debtors.push({ id, amount: owed[part] });
-    total.handedOver += owed.handedOver;
-    total.inHand += owed.inHand;
-    total.outstanding += owed.outstanding;
+    if (owed[part] > 0 && (!wanted || wanted.has(id))) debtors.push({ id, amount: owed[part] });
   });
   // The id only keeps equal debts from changing places after a save.
-  debtors.sort((one, other) => other.amount - one.amount || compareText(one.id, other.id));
-  return {
-    ...total,
-    part,
-    customers: debtors.map(({ id }) => requireRecord(shop, 'customers', id)),
-  };
+  return debtors.sort((one, other) => other.amount - one.amount || compareText(one.id, other.id));
 }
