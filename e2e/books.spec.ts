@@ -5,7 +5,7 @@ import { SmallShop } from 'testing/smallShop';
 
 import { expect, test, type App } from './app';
 
-/** Asha owes ₹1,000, then ₹560 on a collected booking, then ₹720. Ravi owes ₹860 on a collected one. */
+/** Asha owes ₹1,000, ₹560 on a collected booking, and ₹720. Ravi owes ₹860 on a collected one. */
 function shopWithDues(): SmallShop {
   const small = new SmallShop();
   small.today = '2027-03-08';
