@@ -10,6 +10,7 @@ import { BookingsScreen } from './bookings/BookingsScreen';
 import { BookingScreen } from './bookings/detail/BookingScreen';
 import { EditBookingScreen } from './bookings/editor/EditBookingScreen';
 import { NewBookingScreen } from './bookings/editor/NewBookingScreen';
+import { UndoQuestion } from './bookings/UndoQuestion';
 import { DayBookScreen } from './books/DayBookScreen';
 import { CustomerEditorScreen } from './customers/CustomerEditorScreen';
 import { CustomerScreen } from './customers/CustomerScreen';
@@ -65,6 +66,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="PriceLists" getComponent={() => PriceListsScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       </Stack.Navigator>
+      <UndoQuestion />
     </NavigationContainer>
   );
 }
