@@ -63,6 +63,7 @@ export function CancelDialog({ booking, onDone, onClose }: Props): ReactElement 
       <FormDialog
         title="Return part, and cancel"
         saveTitle="Return this, cancel"
+        closeTitle="Go back"
         confirmation={confirmation}
         toastAction={undo}
         schema={sumFormSchema}
