@@ -55,7 +55,7 @@ test('a booking is taken, paid, collected and found again after a restart', asyn
     'Mark in progress',
     'Mark ready',
     'Mark collected',
-    '₹400 received at shop, collect',
+    '₹400 cash received at shop',
   );
 
   await restart();

@@ -94,7 +94,7 @@ test('check 6: status flow', async ({ app, page }) => {
   await bookTwoShirts(app);
   await app.tap('Mark in progress', 'Mark ready');
   await app.offers('Cancel booking');
-  await app.tap('Mark collected', 'Collect, balance still due');
+  await app.tap('Mark collected', 'Hand over, balance still due');
   await expect(page.getByRole('listitem')).toHaveText([
     /^Booked10 Mar/,
     /^In progress10 Mar/,
@@ -135,7 +135,7 @@ test('check 9: customer delete', async ({ app }) => {
     /only deleting them all frees the customer/,
     'Deleting it also removes 1 payment received at shop (₹300).',
   );
-  await app.tap('Cancel booking 1', 'Cancel booking');
+  await app.tap('Cancel booking 1', 'Keep ₹300, cancel');
   await app.sees('Cannot delete this customer yet');
   await app.tap('Delete booking 1', 'Delete');
   await app.sees('Delete this customer?');

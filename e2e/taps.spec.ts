@@ -42,7 +42,7 @@ test("the same as last time, at today's prices, takes 5 taps with no scrolling",
 });
 
 test('a hand-over with the balance takes 3 taps', async ({ app }) => {
-  await app.tap('Ready: 1', 'Hand over booking 1', '₹560 received at shop, collect');
+  await app.tap('Ready: 1', 'Hand over booking 1', '₹560 cash received at shop');
   await app.sees('Booking 1 collected');
   expect(app.taps).toBe(3);
   await app.tap('Collected');
