@@ -70,7 +70,7 @@ Name: Asha
 Trial: Sun, 14 Mar 2027
 Due: Wed, 17 Mar 2027
 
-1. Shirt × 2
+#1, item 1 · Shirt × 2
 For: Rohan
 Tailor: Salim
 Fabric: Ivory linen

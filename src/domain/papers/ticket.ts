@@ -25,10 +25,10 @@ function measurementLines(taken: TakenFigures | undefined): Line[] {
   return [{ kind: 'figures', figures }, ...words(describeTaking(taken))];
 }
 
-function itemBlock(shop: Shop, item: BookingItem, position: number): Block {
+function itemBlock(shop: Shop, item: BookingItem, place: string): Block {
   const { oneOff } = requireRecord(shop, 'stitchingPackages', item.packageId);
   return {
-    heading: joinPresent([`${position + 1}.`, garmentAndCount(shop, item)], ' '),
+    heading: joinPresent([place, garmentAndCount(shop, item)]),
     lines: [
       // Any other package's name says what is charged, not what to do.
       ...fact('Work', oneOff ? item.packageName : undefined),
@@ -62,7 +62,8 @@ export function ticketFor(shop: Shop, booking: Booking): Paper {
           ...fact('Due', dueInFull(booking)),
         ],
       },
-      ...items.map((item, position) => itemBlock(shop, item, position)),
+      // Each has the booking's number, since a ticket's pages go to different tailors.
+      ...items.map((item, position) => itemBlock(shop, item, `#${number}, item ${position + 1}`)),
       { heading: extras.length > 0 ? 'Also to do' : undefined, lines: words(...extras) },
     ]),
   };
