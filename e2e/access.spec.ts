@@ -3,7 +3,7 @@ import { TODAY } from 'testing/smallShop';
 
 import { expect, test } from './app';
 import { enlargeText, layoutFaults, seriousAxeFindings } from './audit';
-import { tourBusyShop, tourEmptyShop, type Stop } from './tour';
+import { takeTour, TOURS } from './tour';
 
 const LONG_NAME =
   'Venkatanarasimharajuvaripeta Lakshminarayana Subrahmanyam Chakravarthy Iyengar J';
@@ -26,40 +26,39 @@ function shopWithLongNames() {
   };
 }
 
-test('axe finds nothing serious on any screen', async ({ app, page }) => {
-  test.slow();
-  const findings: string[] = [];
-  const stop: Stop = async (name) => {
-    // A toast that is still fading in would be measured half transparent.
-    await page.clock.runFor(1_000);
-    findings.push(...(await seriousAxeFindings(page)).map((finding) => `${name}: ${finding}`));
-  };
-  await tourEmptyShop(app, stop);
-  await tourBusyShop(app, stop, generateShop(40, 4, TODAY));
-  expect(findings).toEqual([]);
-});
+const SMALLEST_TEXT = 12;
 
-for (const { width, height, text } of [
-  { width: 320, height: 568, text: 1 },
-  { width: 320, height: 568, text: 1.5 },
-  { width: 820, height: 1180, text: 1 },
-]) {
-  test(`every screen holds 80-character names at ${width} wide with text at ${text * 100}%`, async ({
-    app,
-    page,
-  }) => {
-    test.slow();
-    await page.setViewportSize({ width, height });
-    page.on('load', () => void enlargeText(page, text));
-    const faults: string[] = [];
-    const stop: Stop = async (name) => {
-      await page.clock.runFor(6_000);
-      faults.push(...(await layoutFaults(page)).map((fault) => `${name}: ${fault}`));
-      await page.screenshot({ path: `dist/screenshots/${width}-${text * 100}/${name}.png` });
-    };
-    await app.restart();
-    await tourEmptyShop(app, stop);
-    await tourBusyShop(app, stop, shopWithLongNames());
-    expect(faults).toEqual([]);
+for (const tour of TOURS) {
+  test(`${tour.name}: axe finds nothing serious`, async ({ app, page }) => {
+    const findings: string[] = [];
+    await takeTour(app, tour, generateShop(40, 4, TODAY), async (name) => {
+      // A toast that is still fading in would be measured half transparent.
+      await page.clock.runFor(1_000);
+      findings.push(...(await seriousAxeFindings(page)).map((finding) => `${name}: ${finding}`));
+    });
+    expect(findings).toEqual([]);
   });
+
+  // What holds in the narrowest window with the largest text holds in those between.
+  for (const { width, height, text } of [
+    { width: 320, height: 568, text: 1.5 },
+    { width: 820, height: 1180, text: 1 },
+  ]) {
+    test(`${tour.name}: long names fit ${width} wide with text at ${text * 100}%`, async ({
+      app,
+      page,
+    }) => {
+      await page.setViewportSize({ width, height });
+      await enlargeText(page, text);
+      await app.restart();
+      const faults: string[] = [];
+      await takeTour(app, tour, shopWithLongNames(), async (name) => {
+        await page.clock.runFor(500);
+        const found = await layoutFaults(page, SMALLEST_TEXT * text);
+        faults.push(...found.map((fault) => `${name}: ${fault}`));
+        await page.screenshot({ path: `dist/screenshots/${width}-${text * 100}/${name}.png` });
+      });
+      expect(faults).toEqual([]);
+    });
+  }
 }

@@ -6,20 +6,16 @@ import { create } from 'zustand';
 import { corner, size, space } from '@/theme/measures';
 
 import { useIsShort } from './KeyboardSpace';
+import { useScene } from './scene';
 import { Scroller } from './Scroller';
-import { useShieldOnChange } from './TapShield';
 import { Heading } from './Text';
 import { AnsweredContext, HeldAnswers, HeldFields, useIsWriting } from './Writing';
 
 const useOpenDialogs = create(() => ({ count: 0 }));
 
-export function useIsDialogOpen(): boolean {
-  return useOpenDialogs(({ count }) => count > 0);
-}
-
 /** Wraps the screens, and takes them from screen readers and the Tab key while a dialog is open. */
 export function BehindDialogs({ children }: { children: ReactNode }): ReactElement {
-  const covered = useIsDialogOpen();
+  const covered = useOpenDialogs(({ count }) => count > 0);
   return (
     <View collapsable={false} aria-hidden={covered} {...{ inert: covered }} style={styles.behind}>
       {children}
@@ -41,7 +37,7 @@ export function Dialog({ title, onDismiss, actions, children }: Props): ReactEle
   const writing = useIsWriting();
   const isShort = useIsShort();
   const width = Math.min(size.dialog, useWindowDimensions().width - 2 * space.between);
-  useShieldOnChange(title);
+  useScene(title);
   // A layout effect, because it is also undone when the dialog's screen is frozen under another.
   useLayoutEffect(() => {
     // Otherwise the keys would go on typing into a field behind the dialog.

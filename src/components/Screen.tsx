@@ -8,7 +8,7 @@ import { palette } from '@/theme/palette';
 import { Header, type HeaderProps } from './Header';
 import { useIsShort } from './KeyboardSpace';
 import { centredColumn, Column } from './layout';
-import { useShieldOnChange } from './TapShield';
+import { useScene } from './scene';
 
 export interface ScreenProps extends HeaderProps {
   /** Pinned under the header: a search field, tabs or chips. */
@@ -19,7 +19,7 @@ export interface ScreenProps extends HeaderProps {
 }
 
 export function Screen({ controls, footer, children, ...header }: ScreenProps): ReactElement {
-  useShieldOnChange();
+  useScene();
   const isShort = useIsShort();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (

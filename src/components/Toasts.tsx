@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -6,19 +6,25 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { corner, size, space } from '@/theme/measures';
 import { palette } from '@/theme/palette';
 
-import { useIsDialogOpen } from './Dialog';
+import { onSceneChange } from './scene';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-type Shown = ToastConfigParams<{ actions: { title: string; run: () => void }[] }>;
+type Shown = ToastConfigParams<{ actions?: { title: string; run: () => void }[] }>;
+
+const NO_ACTIONS: never[] = [];
 
 function bubble(colour: string): ToastConfig[string] {
   return function Bubble({ text1, props, isVisible, hide }: Shown) {
-    const isDialogOpen = useIsDialogOpen();
-    if (!isVisible) return null;
-    const hasActions = props.actions.length > 0;
-    // An action would change the record that the dialog is asking about.
-    if (hasActions && isDialogOpen) return null;
+    const { actions = NO_ACTIONS } = props;
+    const hasActions = actions.length > 0;
+    // On another screen, "Undo" would be taken to mean something on that one.
+    const [withdrawn, setWithdrawn] = useState<typeof actions>();
+    useEffect(
+      () => (hasActions ? onSceneChange(() => setWithdrawn(actions)) : undefined),
+      [hasActions, actions],
+    );
+    if (!isVisible || (hasActions && actions === withdrawn)) return null;
     return (
       <View style={[styles.bubble, !hasActions && styles.centred, { backgroundColor: colour }]}>
         <View role="alert" style={styles.message}>
@@ -26,7 +32,7 @@ function bubble(colour: string): ToastConfig[string] {
             {text1}
           </Text>
         </View>
-        {props.actions.map(({ title, run }) => (
+        {actions.map(({ title, run }) => (
           <Tappable
             key={title}
             style={styles.action}

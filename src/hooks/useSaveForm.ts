@@ -70,10 +70,18 @@ export function useSaveForm<Values extends FieldValues, Output>(
     };
   }, []);
 
+  const [sentTo, setSentTo] = useState<{ field: string }>();
+  const { setFocus } = form;
+  useEffect(() => {
+    if (!sentTo) return undefined;
+    // A field that was folded away, or held during the write, takes the focus only after the draw.
+    const timer = setTimeout(() => setFocus(sentTo.field as Path<Values>));
+    return () => clearTimeout(timer);
+  }, [sentTo, setFocus]);
+
   function goTo(field: string): void {
     reveal?.(field);
-    // A field that was folded away exists only after the next draw.
-    setTimeout(() => form.setFocus(field as Path<Values>));
+    setSentTo({ field });
   }
 
   async function write(output: Output): Promise<void> {
@@ -95,17 +103,21 @@ export function useSaveForm<Values extends FieldValues, Output>(
     }
   }
 
-  function submit(proceed: (output: Output) => boolean): void {
+  async function submit(proceed: (output: Output) => boolean): Promise<void> {
     forgetFailure();
-    void form.handleSubmit(
-      (output) => proceed(output) && write(output),
+    let valid: Output | undefined;
+    await form.handleSubmit(
+      (output) => void (valid = output),
       () => goTo(schema.safeParse(form.getValues()).error?.issues[0]?.path.join('.') ?? ''),
     )();
+    // Only now: the write takes the focus from its field, and a form that is still submitting would
+    // check that field again and wipe the save's refusal.
+    if (valid !== undefined && proceed(valid)) await write(valid);
   }
 
   return {
-    save: () => submit(mayProceed ?? (() => true)),
-    saveAnyway: () => submit(() => true),
+    save: () => void submit(mayProceed ?? (() => true)),
+    saveAnyway: () => void submit(() => true),
     saving,
     failure,
   };
