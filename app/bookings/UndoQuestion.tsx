@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Inset } from '@/components/Card';
 import { Dialog } from '@/components/Dialog';
 import { Text } from '@/components/Text';
+import { YesOrNo } from '@/components/YesOrNo';
 import { STATUS_LABELS } from '@/domain/bookings/status';
 import { moneyOfLastMove, undoLastMove } from '@/domain/flow/undo';
 import type { Booking } from '@/domain/schema/records';
@@ -54,9 +55,19 @@ function Question({ bookingId }: { bookingId: string }): ReactElement | null {
     <Dialog
       title={booking.status === 'Cancelled' ? 'Undo the cancelling?' : 'Undo the hand-over?'}
       onDismiss={close}
-      actions={<Button kind="bare" title="Not now" onPress={close} />}
+      actions={
+        <>
+          <YesOrNo
+            yes="Undo, and remove the money"
+            no="Undo, but keep the money"
+            onYes={undo('goes')}
+            onNo={undo('stays')}
+          />
+          <Button kind="bare" title="Not now" onPress={close} />
+        </>
+      }
     >
-      <Text tone="softInk">This money was recorded with it. Does it go too?</Text>
+      <Text tone="softInk">This money was recorded with it. Should it be removed as well?</Text>
       <Inset>
         {moved.entries.map((entry) => (
           <Text key={entry.kind} as="amount">
@@ -65,8 +76,6 @@ function Question({ bookingId }: { bookingId: string }): ReactElement | null {
         ))}
         {moved.discount > 0 && <Text as="amount">{`${money(moved.discount)} discount`}</Text>}
       </Inset>
-      <Button kind="danger" title="Undo, and remove the money" onPress={undo('goes')} />
-      <Button kind="outlined" title="Undo, but keep the money" onPress={undo('stays')} />
     </Dialog>
   );
 }

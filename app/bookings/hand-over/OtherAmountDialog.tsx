@@ -3,6 +3,7 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { Button } from '@/components/Button';
+import { Row } from '@/components/layout';
 import { Warning } from '@/components/Notice';
 import { otherAmountSchema, otherAmountTerms, shortfallOf } from '@/domain/flow/forms';
 import { handOver } from '@/domain/flow/handOver';
@@ -17,6 +18,8 @@ import { SumFields } from '../SumFields';
 import { useUndo } from '../UndoQuestion';
 
 type Values = z.input<typeof otherAmountSchema>;
+
+const SIDE_BY_SIDE = { flexGrow: 1, maxWidth: '100%', alignItems: 'stretch' } as const;
 
 interface AnswersProps {
   booking: Booking;
@@ -36,10 +39,10 @@ function Answers({ booking, control, save }: AnswersProps): ReactElement {
     save();
   };
   return (
-    <>
+    <Row style={SIDE_BY_SIDE}>
       <Button title={`${money(shortfall)} discount`} onPress={saveWith('discount')} />
       <Button title={`${money(shortfall)} still due`} onPress={saveWith('due')} />
-    </>
+    </Row>
   );
 }
 
