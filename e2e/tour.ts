@@ -2,6 +2,8 @@ import type { Shop } from '@/domain/shop/shop';
 
 import type { App } from './app';
 import { tourBusyShop, tourEmptyShop } from './tours/basics';
+import { tourBooks } from './tours/books';
+import { tourMoney } from './tours/money';
 import { tourPapers } from './tours/papers';
 
 export type Stop = (name: string) => Promise<void>;
@@ -17,6 +19,8 @@ export interface Tour {
 export const TOURS: Tour[] = [
   { name: 'a fresh install', visit: tourEmptyShop, freshInstall: true },
   { name: 'the counter', visit: tourBusyShop },
+  { name: 'money', visit: tourMoney },
+  { name: 'the books', visit: tourBooks },
   { name: 'papers', visit: tourPapers },
 ];
 

@@ -6,31 +6,30 @@ import { Button, ButtonRow } from '@/components/Button';
 import { DiscardDialog } from '@/components/ConfirmDialog';
 import { Dialog } from '@/components/Dialog';
 import { ErrorText } from '@/components/Notice';
-import { capitalised } from '@/domain/values/text';
 import { useSaveForm, type SaveOptions } from '@/hooks/useSaveForm';
 import { useZodForm } from '@/hooks/useZodForm';
 
 import { ConfirmChange, type GuardedChange } from './ConfirmChange';
 
-interface Props<Values extends FieldValues, Output> {
+interface Deletion extends Pick<GuardedChange, 'change' | 'confirmation' | 'message' | 'title'> {
+  /** The words of the button that asks the question. */
+  button: string;
+}
+
+interface Props<Values extends FieldValues, Output> extends Pick<
+  SaveOptions<Output>,
+  'change' | 'confirmation' | 'toastAction'
+> {
   title: string;
-  noun?: string;
   saveTitle?: string;
-  /** In place of "Cancel", where that could be read as cancelling a booking. */
-  closeTitle?: string;
-  confirmation?: string;
-  toastAction?: SaveOptions<Output>['toastAction'];
   /** Buttons in place of Save, for a form that can be saved in more than one way. */
   answers?: Props<Values, Output>['children'];
+  /** In place of "Cancel", where that could be read as cancelling a booking. */
+  closeTitle?: string;
   schema: z.ZodType<Output, Values>;
   firstValues: () => Values;
-  change: SaveOptions<Output>['change'];
   /** Offered for a saved record that may be deleted. */
-  deletion?: Pick<GuardedChange, 'change' | 'message'> & {
-    button?: string;
-    title?: string;
-    confirmation?: string;
-  };
+  deletion?: Deletion;
   onSaved?: (output: Output) => void;
   onClose: () => void;
   children: (control: Control<Values, unknown, Output>, save: () => void) => ReactNode;
@@ -40,18 +39,8 @@ interface Props<Values extends FieldValues, Output> {
 export function FormDialog<Values extends FieldValues, Output>(
   props: Props<Values, Output>,
 ): ReactElement {
-  const {
-    title,
-    noun = '',
-    schema,
-    firstValues,
-    change,
-    deletion,
-    onSaved,
-    onClose,
-    children,
-  } = props;
-  const { saveTitle = `Save ${noun}`, confirmation = `${capitalised(noun)} saved` } = props;
+  const { schema, firstValues, change, confirmation, toastAction, onSaved, onClose } = props;
+  const { title, saveTitle = 'Save', closeTitle = 'Cancel', answers, deletion, children } = props;
   const [asking, setAsking] = useState<'discard' | 'delete'>();
   const form = useZodForm(schema, firstValues);
   const { isDirty } = form.formState;
@@ -59,7 +48,7 @@ export function FormDialog<Values extends FieldValues, Output>(
     schema,
     change,
     confirmation,
-    toastAction: props.toastAction,
+    toastAction,
     onSaved: (output) => {
       onSaved?.(output);
       onClose();
@@ -71,15 +60,7 @@ export function FormDialog<Values extends FieldValues, Output>(
   if (asking === 'discard') return <DiscardDialog onDiscard={onClose} onStay={resume} />;
   if (asking === 'delete' && deletion) {
     return (
-      <ConfirmChange
-        title={`Delete this ${noun}?`}
-        yes="Delete"
-        no="Keep it"
-        confirmation={`${capitalised(noun)} deleted`}
-        {...deletion}
-        onDone={onClose}
-        onClose={resume}
-      />
+      <ConfirmChange {...deletion} yes="Delete" no="Keep it" onDone={onClose} onClose={resume} />
     );
   }
   return (
@@ -90,19 +71,15 @@ export function FormDialog<Values extends FieldValues, Output>(
         <>
           <ErrorText message={failure} />
           <ButtonRow>
-            <Button kind="secondary" title={props.closeTitle ?? 'Cancel'} onPress={close} />
-            {props.answers?.(form.control, save) ?? <Button title={saveTitle} onPress={save} />}
+            <Button kind="secondary" title={closeTitle} onPress={close} />
+            {answers?.(form.control, save) ?? <Button title={saveTitle} onPress={save} />}
           </ButtonRow>
         </>
       }
     >
       {children(form.control, save)}
       {deletion && (
-        <Button
-          kind="danger"
-          title={deletion.button ?? `Delete ${noun}`}
-          onPress={() => setAsking('delete')}
-        />
+        <Button kind="danger" title={deletion.button} onPress={() => setAsking('delete')} />
       )}
     </Dialog>
   );

@@ -12,13 +12,7 @@ export function PushedScreen(props: Omit<ScreenProps, 'onBack'>): ReactElement {
 }
 
 /** What Back leads to when a screen's record was deleted from a screen above it. */
-export function DeletedScreen({
-  noun,
-  title = `This ${noun} has been deleted`,
-}: {
-  noun?: string;
-  title?: string;
-}): ReactElement {
+export function DeletedScreen({ title }: { title: string }): ReactElement {
   return (
     <PushedScreen title="Deleted">
       <Scroller>

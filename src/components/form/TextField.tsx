@@ -15,7 +15,6 @@ const KINDS = {
   line: {},
   name: { autoCapitalize: 'words' },
   notes: { multiline: true },
-  number: { inputMode: 'decimal' },
   money: { inputMode: 'decimal' },
   measure: { inputMode: 'decimal' },
   phone: { inputMode: 'tel' },
