@@ -1,23 +1,36 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Card } from '@/components/Card';
+import { Button } from '@/components/Button';
+import { Card, Divided } from '@/components/Card';
 import { useStores } from '@/hooks/useStores';
 
-import { DraftButtons, DraftSummary } from '../bookings/editor/DraftOffer';
-import { useRoutes } from '../routes';
+import { DraftRow } from './DraftRow';
+
+const FIRST_DRAFTS = 3;
 
 export function DraftCard(): ReactElement | null {
-  const routes = useRoutes();
-  // A phone does not freeze the screen just under the editor, where each key changes the draft.
+  // A phone does not freeze the screen just under the editor, where each key changes a draft.
   const isShowing = useIsFocused();
-  const draft = useStore(useStores().draft, (state) => (isShowing ? state.draft : undefined));
-  if (!draft) return null;
+  const drafts = useStore(useStores().draft, (state) => (isShowing ? state.drafts : undefined));
+  const [showsAll, setShowsAll] = useState(false);
+  if (!drafts?.length) return null;
+  const shown = drafts.slice(showsAll ? 0 : -FIRST_DRAFTS).reverse();
   return (
-    <Card title="Unsaved booking">
-      <DraftSummary draft={draft} />
-      <DraftButtons onResume={() => routes.navigate('NewBooking', { resumeDraft: true })} />
+    <Card title={drafts.length === 1 ? 'Unsaved booking' : 'Unsaved bookings'}>
+      <Divided>
+        {shown.map((draft) => (
+          <DraftRow key={draft.values.id} draft={draft} />
+        ))}
+      </Divided>
+      {shown.length < drafts.length && (
+        <Button
+          kind="bare"
+          title={`Show all ${drafts.length} drafts`}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
     </Card>
   );
 }

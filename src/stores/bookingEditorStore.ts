@@ -4,8 +4,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isCustomisation } from '@/domain/editor/customisations';
 import { estimateOf, type Estimate } from '@/domain/editor/estimate';
+import { needsOldBook } from '@/domain/editor/oldBook';
 import { bookingFormSchema } from '@/domain/editor/problems';
-import type { BookingValues } from '@/domain/editor/values';
+import { bookingInEdit, type BookingValues, type ItemValues } from '@/domain/editor/values';
 
 import type { AppStores } from './appStores';
 
@@ -19,6 +20,7 @@ export interface BookingEditorState {
   customisationsOpen: boolean;
   /** The item to scroll to, since the user has just asked for it. */
   itemToShow: string | undefined;
+  oldBookOpen: boolean;
 }
 
 /** One open editor. The form owns the values, so a keystroke redraws its field and not the editor. */
@@ -29,8 +31,11 @@ export interface BookingEditorStore extends StoreApi<BookingEditorState> {
   isNew: boolean;
   /** A blank id goes back to the search field. */
   chooseCustomer: (id: string) => void;
+  /** Changes several fields of an item at once, as a tap on a chip does. */
+  changeItem: (position: number, change: (item: ItemValues) => ItemValues) => void;
   openItem: (id: string | undefined, how: { show: boolean }) => void;
   showCustomisations: (open: boolean) => void;
+  showOldBook: () => void;
   /** Opens whatever is folded around a field, such as "items.3.collar". */
   unfold: (field: string) => void;
   /** Keeps the estimate and the draft up with the form. Returns the function that stops this. */
@@ -41,9 +46,11 @@ export interface BookingEditorStore extends StoreApi<BookingEditorState> {
 
 export interface EditorOpening {
   values: BookingValues;
-  isNew: boolean;
+  /** For an edit, the booking as it is saved. It differs from `values` in a resumed draft. */
+  opened?: BookingValues;
   /** A resumed draft is unsaved work from its first moment. */
   resumed?: boolean;
+  fromOldBook?: boolean;
   openItemId?: string;
 }
 
@@ -51,7 +58,8 @@ export function createBookingEditorStore(
   { shop, draft }: AppStores,
   opening: EditorOpening,
 ): BookingEditorStore {
-  const { values, isNew, resumed = false } = opening;
+  const { values, opened, resumed = false, fromOldBook = false } = opening;
+  const first = shop.getState();
   const schema = bookingFormSchema(shop.getState);
   const form = createFormControl<BookingValues>({
     defaultValues: values,
@@ -60,11 +68,13 @@ export function createBookingEditorStore(
     shouldFocusError: false,
   });
   const store = createStore<BookingEditorState>(() => ({
-    estimate: estimateOf(values, shop.getState().shop),
+    estimate: estimateOf(values, first.shop),
     hasChanges: resumed,
     openItemId: opening.openItemId ?? (values.items.length === 1 ? values.items[0]?.id : undefined),
     customisationsOpen: false,
     itemToShow: opening.openItemId,
+    oldBookOpen:
+      fromOldBook || needsOldBook(values, bookingInEdit(values, first.shop), first.today),
   }));
   const asOpened = JSON.stringify(values);
   let finished = false;
@@ -76,7 +86,8 @@ export function createBookingEditorStore(
     const hasChanges = resumed || json !== asOpened;
     store.setState({ estimate: estimateOf(current, shop.getState().shop), hasChanges });
     // The form changes its values in place, so the draft takes a copy.
-    if (isNew) draft.keep(hasChanges ? JSON.parse(json) : undefined);
+    if (hasChanges) draft.keep({ values: JSON.parse(json), opened });
+    else draft.drop(values.id);
   }
 
   return {
@@ -84,10 +95,19 @@ export function createBookingEditorStore(
     form,
     schema,
     bookingId: values.id,
-    isNew,
+    isNew: !values.isEdit,
     chooseCustomer: (id) => {
       form.setValue('customerId', id);
       form.clearErrors(['customerQuery', 'newCustomer']);
+    },
+    changeItem: (position, change) => {
+      const before = { ...form.getValues(`items.${position}`) };
+      const after = change(before);
+      for (const field of Object.keys(after) as (keyof ItemValues)[]) {
+        if (after[field] === before[field]) continue;
+        form.setValue(`items.${position}.${field}`, after[field]);
+        form.clearErrors(`items.${position}.${field}`);
+      }
     },
     openItem: (id, { show }) =>
       store.setState({
@@ -96,6 +116,7 @@ export function createBookingEditorStore(
         itemToShow: show ? id : undefined,
       }),
     showCustomisations: (customisationsOpen) => store.setState({ customisationsOpen }),
+    showOldBook: () => store.setState({ oldBookOpen: true }),
     unfold: (field) => {
       const [list, position, name = ''] = field.split('.');
       if (list !== 'items') return;
@@ -115,7 +136,7 @@ export function createBookingEditorStore(
     },
     finish: () => {
       finished = true;
-      if (isNew) draft.keep(undefined);
+      draft.drop(values.id);
     },
   };
 }

@@ -1,46 +1,66 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { bookingValuesSchema, type BookingValues } from '@/domain/editor/values';
-import { findRecord } from '@/domain/shop/lookup';
+import { draftSchema, isSpent, type Draft } from '@/domain/editor/drafts';
 import type { Shop } from '@/domain/shop/shop';
 import { bestEffort } from '@/storage/bestEffort';
 import type { Repository } from '@/storage/repository';
 
 import type { Enqueue } from './queue';
 
-/** The unsaved new booking, if there is one. It outlives the app, but it is not a record. */
-export interface DraftStore extends StoreApi<{ draft: BookingValues | undefined }> {
+/** Unsaved bookings and edits, oldest first. They outlive the app, but they are not records. */
+export interface DraftStore extends StoreApi<{ drafts: readonly Draft[] }> {
   load: (shop: Shop) => Promise<void>;
-  keep: (draft: BookingValues | undefined) => void;
+  find: (bookingId: string | undefined) => Draft | undefined;
+  /** Adds the draft, or replaces the one for its booking. */
+  keep: (draft: Draft | undefined) => void;
+  drop: (bookingId: string) => void;
+  dropSpent: (records: { shop: Shop; isWhole: boolean }) => void;
+  clear: () => void;
 }
 
 export function createDraftStore(repository: Repository, enqueue: Enqueue): DraftStore {
-  const store = createStore<{ draft: BookingValues | undefined }>(() => ({ draft: undefined }));
+  const store = createStore<{ drafts: readonly Draft[] }>(() => ({ drafts: [] }));
+  const all = (): readonly Draft[] => store.getState().drafts;
   let writeIsQueued = false;
 
-  function keep(draft: BookingValues | undefined): void {
-    if (draft === store.getState().draft) return;
-    store.setState({ draft });
+  function set(drafts: readonly Draft[]): void {
+    store.setState({ drafts });
     // Keystrokes that arrive while a write waits its turn share that write.
     if (writeIsQueued) return;
     writeIsQueued = true;
     void enqueue(() => {
       writeIsQueued = false;
-      const latest = store.getState().draft;
-      return bestEffort(() => repository.writeDrafts(latest ? [latest] : []));
+      return bestEffort(() => repository.writeDrafts(all()));
     });
   }
 
-  function load(shop: Shop): Promise<void> {
-    return bestEffort(async () => {
-      const [stored] = await repository.readDrafts();
-      if (stored === undefined) return;
-      const draft = bookingValuesSchema.parse(stored);
-      store.setState({ draft });
-      // The app was killed between saving the booking and clearing its draft.
-      if (findRecord(shop, 'bookings', draft.id)) keep(undefined);
-    });
+  function dropWhere(isUnwanted: (draft: Draft) => boolean): void {
+    const kept = all().filter((draft) => !isUnwanted(draft));
+    if (kept.length < all().length) set(kept);
   }
 
-  return { ...store, load, keep };
+  const find: DraftStore['find'] = (id) => all().find(({ values }) => values.id === id);
+  const dropSpent: DraftStore['dropSpent'] = ({ shop, isWhole }) =>
+    dropWhere((draft) => isSpent(draft, shop, isWhole));
+
+  return {
+    ...store,
+    load: (shop) =>
+      bestEffort(async () => {
+        const stored = await repository.readDrafts();
+        store.setState({
+          drafts: stored.flatMap((each) => draftSchema.safeParse(each).data ?? []),
+        });
+        dropSpent({ shop, isWhole: false });
+      }),
+    find,
+    keep: (draft) => {
+      if (!draft) return dropWhere(() => true);
+      const earlier = find(draft.values.id);
+      set(earlier ? all().map((each) => (each === earlier ? draft : each)) : [...all(), draft]);
+    },
+    drop: (id) => dropWhere(({ values }) => values.id === id),
+    dropSpent,
+    clear: () => dropWhere(() => true),
+  };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useStore } from 'zustand';
 
@@ -6,24 +6,31 @@ import { Button } from '@/components/Button';
 import { customersSharingNewPhone } from '@/domain/editor/customerEntry';
 import { dueDateInWords } from '@/domain/editor/dueDate';
 import { saveBooking } from '@/domain/editor/save';
-import type { BookingValues } from '@/domain/editor/values';
-import { takesPayments } from '@/domain/money/payments';
+import { bookingInEdit, type BookingValues } from '@/domain/editor/values';
+import { takesPayments } from '@/domain/money/entries';
 import type { Customer } from '@/domain/schema/records';
-import { findRecord } from '@/domain/shop/lookup';
 import { joinPresent } from '@/domain/values/text';
+import { confirmDone } from '@/hooks/notify';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSaveForm } from '@/hooks/useSaveForm';
-import { useShop, useStores } from '@/hooks/useStores';
+import { useStores } from '@/hooks/useStores';
 import { createBookingEditorStore, type EditorOpening } from '@/stores/bookingEditorStore';
 
-import { EditorContext } from './editorContext';
+import { DueDays } from './DueDays';
+import { EditorContext, useShopPart } from './editorContext';
 import { EditorSections } from './EditorSections';
 import { Totals } from './Totals';
 import { SharedPhoneDialog } from '../../customers/SharedPhone';
 import { useRoutes } from '../../routes';
 import { FormScreen } from '../../shared/FormScreen';
 
-export function BookingEditor({ opening }: { opening: EditorOpening }): ReactElement {
+interface Props {
+  opening: EditorOpening;
+  /** Opens the next order from the old book, after the one that has just been saved. */
+  onAnother?: (saved: BookingValues) => void;
+}
+
+export function BookingEditor({ opening, onAnother }: Props): ReactElement {
   const stores = useStores();
   const routes = useRoutes();
   const [editor] = useState(() => createBookingEditorStore(stores, opening));
@@ -31,14 +38,17 @@ export function BookingEditor({ opening }: { opening: EditorOpening }): ReactEle
   useEffect(() => editor.follow(), [editor]);
 
   const guard = useLeaveGuard(useStore(editor, ({ hasChanges }) => hasChanges));
-  const saved = findRecord(useShop(), 'bookings', editor.bookingId);
+  const saved = useShopPart((shop) => bookingInEdit(opening.values, shop));
+  const oldBookOpen = useStore(editor, (state) => state.oldBookOpen);
   // The date field is far down the form, and a default that nobody saw is a missed promise.
   const dueDate = useWatch({ control: form.control, name: 'dueDate', exact: true });
   const [sharingPhone, setSharingPhone] = useState<Customer[]>([]);
+  const [choosingDay, setChoosingDay] = useState(false);
+  const afterSave = useRef<Props['onAnother']>(undefined);
 
   const saving = useSaveForm<BookingValues, BookingValues>(form, {
     schema: editor.schema,
-    change: (values) => saveBooking(values, opening.isNew ? undefined : opening.values),
+    change: (values) => saveBooking(values, opening.opened),
     confirmation: 'Booking saved',
     reveal: editor.unfold,
     mayProceed: (values) => {
@@ -46,13 +56,19 @@ export function BookingEditor({ opening }: { opening: EditorOpening }): ReactEle
       setSharingPhone(others);
       return others.length === 0;
     },
-    onSaved: ({ id }) => {
+    onSaved: (values) => {
       editor.finish();
+      if (afterSave.current) return afterSave.current(values);
       guard.release();
-      if (editor.isNew) routes.replace('Booking', { id });
+      if (editor.isNew) routes.replace('Booking', { id: values.id });
       else routes.goBack();
     },
   });
+
+  function save(then?: Props['onAnother']): void {
+    afterSave.current = then;
+    saving.save();
+  }
 
   function discard(): void {
     editor.finish();
@@ -64,6 +80,7 @@ export function BookingEditor({ opening }: { opening: EditorOpening }): ReactEle
       <FormScreen
         title={editor.isNew ? 'New booking' : 'Edit booking'}
         subtitle={joinPresent([saved && `#${saved.number}`, dueDateInWords(dueDate)])}
+        onSubtitlePress={() => setChoosingDay(true)}
         shortcut={
           (!saved || takesPayments(saved)) && (
             <Button
@@ -75,12 +92,17 @@ export function BookingEditor({ opening }: { opening: EditorOpening }): ReactEle
           )
         }
         saveTitle="Save booking"
-        saving={saving}
+        saving={{ ...saving, save: () => save() }}
         guard={{ ...guard, discard }}
+        onKeepDraft={() => confirmDone('Draft kept on Home')}
         summary={<Totals />}
       >
         <EditorSections />
+        {oldBookOpen && onAnother && (
+          <Button kind="outlined" title="Save and add another" onPress={() => save(onAnother)} />
+        )}
       </FormScreen>
+      {choosingDay && <DueDays onClose={() => setChoosingDay(false)} />}
       {sharingPhone.length > 0 && (
         <SharedPhoneDialog
           customers={sharingPhone}

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
@@ -8,22 +7,19 @@ import { TextField } from '@/components/form/TextField';
 import { Row } from '@/components/layout';
 import { Warning } from '@/components/Notice';
 import { dueDateChoices, dueDateWarning, trialDateWarning } from '@/domain/editor/dueDate';
-import { useToday } from '@/hooks/useStores';
 
-import { useEditor, useSavedBooking } from './editorContext';
+import { useEditor, useDates } from './editorContext';
 
 export const CompletionCard = memo(function CompletionCard(): ReactElement {
   const { control } = useEditor().form;
-  const today = useToday();
-  const saved = useSavedBooking();
-  const dueDate = useWatch({ control, name: 'dueDate', exact: true });
+  const dates = useDates();
 
   function underDueDate(chosen: string, choose: (day: string) => void): ReactElement {
     return (
       <>
-        <Warning message={dueDateWarning(chosen, today, saved)} />
+        <Warning message={dueDateWarning(dates)} />
         <Row wrap>
-          {dueDateChoices(today).map(({ label, day }) => (
+          {dueDateChoices(dates.today).map(({ label, day }) => (
             <Chip key={label} title={label} selected={day === chosen} onPress={() => choose(day)} />
           ))}
         </Row>
@@ -39,7 +35,7 @@ export const CompletionCard = memo(function CompletionCard(): ReactElement {
         control={control}
         name="trialDate"
         label="Trial date"
-        below={(trialDate) => <Warning message={trialDateWarning(trialDate, dueDate)} />}
+        below={(trialDate) => <Warning message={trialDateWarning(trialDate, dates)} />}
       />
       <TextField control={control} name="completionNotes" label="Completion notes" kind="notes" />
     </Card>

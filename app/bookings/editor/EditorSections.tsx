@@ -9,6 +9,7 @@ import { CompletionCard } from './CompletionCard';
 import { CustomerCard } from './customer/CustomerCard';
 import { useEditor } from './editorContext';
 import { Items } from './items/Items';
+import { OldBookCard } from './OldBookCard';
 import { PaymentCard } from './PaymentCard';
 import { ServicesCard } from './ServicesCard';
 import { useLines } from './useLines';
@@ -25,10 +26,11 @@ export const EditorSections = memo(function EditorSections(): ReactElement {
       <Items lines={lines} onGoToServices={() => reveal(servicesCard.current)} />
       <ServicesCard ref={servicesCard} lines={lines} />
       <CompletionCard />
-      <PaymentCard />
       <Card>
         <TextField control={control} name="notes" label="Order notes" kind="notes" />
       </Card>
+      <PaymentCard />
+      <OldBookCard />
     </>
   );
 });

@@ -4,7 +4,6 @@ import { Column } from '@/components/layout';
 import { Warning } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import type { BookingLines } from '@/domain/editor/values';
-import { lineAmount } from '@/domain/money/pricing';
 import { useMoney } from '@/hooks/useStores';
 
 import { useEditorState } from './editorContext';
@@ -22,10 +21,10 @@ export function LineAmount({ list, lineId, explains }: Props): ReactElement | nu
   const line = useEditorState(({ estimate }) => estimate.lines[list][lineId]);
   if (!line) return null;
   if ('problem' in line) return <Warning message={explains && line.problem} />;
-  const { quantity, price, priceWas } = line;
+  const { quantity, price, amount = 0, priceWas } = line;
   return (
     <Column style={{ flexShrink: 1 }}>
-      <Text as="amount">{`${quantity} × ${money(price)} = ${money(lineAmount(quantity, price))}`}</Text>
+      <Text as="amount">{`${quantity} × ${money(price)} = ${money(amount)}`}</Text>
       <Warning message={priceWas !== undefined && `was ${money(priceWas)}, now ${money(price)}`} />
     </Column>
   );

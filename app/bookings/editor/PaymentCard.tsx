@@ -1,16 +1,21 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { Card, Inset } from '@/components/Card';
+import { Chip } from '@/components/Chip';
 import { TextField } from '@/components/form/TextField';
+import { Row } from '@/components/layout';
 import { Warning } from '@/components/Notice';
 import { Caption, Label } from '@/components/Text';
-import { takesPayments } from '@/domain/money/payments';
+import { entriesOf, takesPayments } from '@/domain/money/entries';
+import type { Booking } from '@/domain/schema/records';
 import { useMoney } from '@/hooks/useStores';
 
-import { PaymentLine } from '../PaymentLine';
-import { paymentMethods } from '../PaymentMethods';
+import { EntryLine } from '../EntryLine';
 import { excessNotice } from '../StandingFigure';
+import { SumFields } from '../SumFields';
 import { useEditor, useEditorState, useSavedBooking } from './editorContext';
+
+const MOST_ENTRIES = 3;
 
 function ExcessNotice(): ReactElement {
   const money = useMoney();
@@ -19,37 +24,60 @@ function ExcessNotice(): ReactElement {
   );
 }
 
+function EarlierEntries({ booking }: { booking: Booking }): ReactElement | null {
+  const entries = entriesOf(booking);
+  if (entries.length === 0) return null;
+  return (
+    <Inset>
+      <Label>Already received at shop</Label>
+      {entries.slice(-MOST_ENTRIES).map((entry) => (
+        <EntryLine key={entry.id} entry={entry} />
+      ))}
+      {entries.length > MOST_ENTRIES && (
+        <Caption>{`The latest ${MOST_ENTRIES} of ${entries.length}. The booking lists them all.`}</Caption>
+      )}
+    </Inset>
+  );
+}
+
 export const PaymentCard = memo(function PaymentCard(): ReactElement {
-  const { control } = useEditor().form;
+  const { form, showOldBook } = useEditor();
+  const { control } = form;
   const saved = useSavedBooking();
+  const oldBookOpen = useEditorState((state) => state.oldBookOpen);
+  const [hadDiscount] = useState(() => form.getValues('discount') !== '');
+  const [addingDiscount, setAddingDiscount] = useState(false);
+  const discountOpen = hadDiscount || addingDiscount;
+
   return (
     <Card title="Payment at shop">
-      {saved && saved.payments.length > 0 && (
-        <Inset>
-          <Label>Already received at shop</Label>
-          {saved.payments.map((payment) => (
-            <PaymentLine key={payment.id} payment={payment} />
-          ))}
-        </Inset>
+      {saved && <EarlierEntries booking={saved} />}
+      {discountOpen && (
+        <TextField
+          control={control}
+          name="discount"
+          label="Discount"
+          kind="money"
+          autoFocus={addingDiscount}
+        />
       )}
       {saved && !takesPayments(saved) ? (
         <Caption>A cancelled booking takes no new payments.</Caption>
       ) : (
         <>
-          <TextField
+          <SumFields
             control={control}
-            name="amount"
             label="Amount received at shop"
-            kind="money"
             below={(typed) => typed !== '' && <ExcessNotice />}
           />
-          <TextField
-            control={control}
-            name="paymentNote"
-            label="Payment note"
-            below={paymentMethods}
-          />
+          <TextField control={control} name="paymentNote" label="Payment note" />
         </>
+      )}
+      {!(discountOpen && oldBookOpen) && (
+        <Row wrap>
+          {!discountOpen && <Chip title="Add discount" onPress={() => setAddingDiscount(true)} />}
+          {!oldBookOpen && <Chip title="From the old book…" onPress={showOldBook} />}
+        </Row>
       )}
     </Card>
   );

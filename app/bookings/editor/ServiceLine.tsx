@@ -6,9 +6,8 @@ import { useField } from '@/components/form/useField';
 import { Column } from '@/components/layout';
 import { ErrorText } from '@/components/Notice';
 import { findRecord } from '@/domain/shop/lookup';
-import { useShop } from '@/hooks/useStores';
 
-import { useEditor, useEditorState } from './editorContext';
+import { useEditor, useEditorState, useShopPart } from './editorContext';
 import { LineAmount } from './LineAmount';
 import type { Lines } from './useLines';
 
@@ -20,7 +19,8 @@ interface Props {
 
 export function ServiceLine({ line, position, onRemove }: Props): ReactElement {
   const { control } = useEditor().form;
-  const name = findRecord(useShop(), 'extraServices', line.serviceId)?.name ?? 'Service';
+  const name =
+    useShopPart((shop) => findRecord(shop, 'extraServices', line.serviceId)?.name) ?? 'Service';
   const { frameRef } = useField({ control, name: `services.${position}.serviceId` });
   const unavailable = useEditorState(({ estimate }) => {
     const reading = estimate.lines.services[line.id];

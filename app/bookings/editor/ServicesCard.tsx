@@ -3,49 +3,47 @@ import type { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
-import { Row } from '@/components/layout';
 import { Warning } from '@/components/Notice';
+import { serviceChoices } from '@/domain/editor/offers';
 import { LIMITS } from '@/domain/schema/limits';
-import { useMoney, useShop } from '@/hooks/useStores';
+import { useMoney } from '@/hooks/useStores';
 
-import { useSavedBooking } from './editorContext';
+import { useSavedBooking, useShopPart } from './editorContext';
+import { OfferChips } from './OfferChips';
 import { offerTitle } from './offerTitle';
 import { ServiceLine } from './ServiceLine';
+import { UndoBar } from './UndoBar';
 import type { Lines } from './useLines';
 import { PriceEntryDialog } from '../../price-lists/PriceEntryDialog';
 
 export function ServicesCard({ lines, ref }: { lines: Lines; ref: Ref<View> }): ReactElement {
-  const shop = useShop();
   const money = useMoney();
   const saved = useSavedBooking();
   const [adding, setAdding] = useState(false);
   const [refused, setRefused] = useState(false);
 
-  const ticked = new Set(lines.services.map(({ serviceId }) => serviceId));
-  const offers = shop.extraServices.filter(
-    ({ id, active }) =>
-      active || ticked.has(id) || saved?.services.some(({ serviceId }) => serviceId === id),
-  );
+  const ticked = lines.services.map(({ serviceId }) => serviceId);
+  const offers = useShopPart((shop) => serviceChoices(ticked, shop, saved));
+  const removal = lines.lastRemoval('services');
 
   function toggle(serviceId: string): void {
-    const overLimit = !ticked.has(serviceId) && lines.services.length >= LIMITS.services;
+    const overLimit = !ticked.includes(serviceId) && lines.services.length >= LIMITS.services;
     setRefused(overLimit);
     if (!overLimit) lines.toggleService(serviceId);
   }
 
   return (
     <Card ref={ref} title="Additional services">
-      <Row wrap>
-        {offers.map((offer) => (
-          <Chip
-            key={offer.id}
-            title={offerTitle(offer, money(offer.price))}
-            selected={ticked.has(offer.id)}
-            onPress={() => toggle(offer.id)}
-          />
-        ))}
+      <OfferChips
+        label="Additional services"
+        more="More services"
+        offers={offers}
+        chosen={ticked}
+        titleOf={(offer) => offerTitle(offer, money(offer.price))}
+        onChoose={toggle}
+      >
         <Chip icon="add" title="New service" onPress={() => setAdding(true)} />
-      </Row>
+      </OfferChips>
       <Warning message={refused && `A booking can have at most ${LIMITS.services} services`} />
       {lines.services.map((line, position) => (
         <ServiceLine
@@ -55,6 +53,7 @@ export function ServicesCard({ lines, ref }: { lines: Lines; ref: Ref<View> }): 
           onRemove={() => toggle(line.serviceId)}
         />
       ))}
+      {removal && <UndoBar removal={removal} onUndo={lines.undo} />}
       {adding && (
         <PriceEntryDialog
           list="extraServices"

@@ -1,25 +1,43 @@
 import type { ReactElement } from 'react';
 
 import { Figure } from '@/components/Figure';
+import { useIsShort } from '@/components/KeyboardSpace';
 import { Row } from '@/components/layout';
 import { Warning } from '@/components/Notice';
+import { STANDING_LABELS } from '@/domain/money/bill';
 import { useMoney } from '@/hooks/useStores';
 
-import { StandingFigure } from '../StandingFigure';
+import { standingTone } from '../StandingFigure';
 import { useEditorState } from './editorContext';
 
+/** On a short screen it shares one row with Save, so it is smaller and leaves the discount out. */
 export function Totals(): ReactElement {
   const money = useMoney();
-  const total = useEditorState(({ estimate }) => estimate.total);
+  const isShort = useIsShort();
   const standing = useEditorState(({ estimate }) => estimate.standing);
-  const incomplete = useEditorState(({ estimate }) => estimate.incomplete);
+  const [total, discount, incomplete, allGiven] = useEditorState(
+    ({ estimate }) =>
+      [estimate.total, estimate.discount, estimate.incomplete, estimate.allGiven] as const,
+  );
   return (
     <>
       <Row spread wrap>
-        <Figure large stacked="left" label="Estimated total" value={money(total)} />
-        <StandingFigure stacked="right" standing={standing} />
+        <Figure large={!isShort} stacked="left" label="Estimated total" value={money(total)} />
+        {discount > 0 && !isShort && (
+          <Figure large stacked="right" label="Discount" value={money(discount)} />
+        )}
+        <Figure
+          large={!isShort}
+          stacked="right"
+          label={STANDING_LABELS[standing.kind]}
+          value={money(standing.amount)}
+          tone={standingTone(standing)}
+        />
       </Row>
-      <Warning message={incomplete && 'Incomplete: not all is counted yet'} />
+      <Warning
+        message={incomplete && (isShort ? 'Incomplete' : 'Incomplete: not all is counted yet')}
+      />
+      <Warning message={allGiven && 'Every piece has been given, so saving marks it Collected.'} />
     </>
   );
 }

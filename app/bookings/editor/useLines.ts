@@ -1,11 +1,17 @@
 import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
+import { linesForService } from '@/domain/editor/offers';
 import {
-  areLinesBlank,
+  itemRemoval,
+  replacement,
+  serviceRemoval,
+  undone,
+  type Removal,
+} from '@/domain/editor/removals';
+import {
   itemValues,
   repeatedLines,
-  serviceValues,
   type BookingLines,
   type ItemValues,
   type ServiceValues,
@@ -15,18 +21,13 @@ import { useStores } from '@/hooks/useStores';
 
 import { useEditor, useSavedBooking } from './editorContext';
 
-export interface Undo {
-  message: string;
-  /** Among the items, where the offer to undo is shown. */
-  position: number;
-  run: () => void;
-}
-
 /** The editor's items and services, and everything that adds or removes them. */
 export interface Lines {
   items: readonly Pick<ItemValues, 'id'>[];
   services: readonly Pick<ServiceValues, 'id' | 'serviceId'>[];
-  undo: Undo | undefined;
+  /** Once it is undone, the one before it is on offer. */
+  lastRemoval: (list: keyof BookingLines) => Removal | undefined;
+  undo: (removal: Removal) => void;
   addItem: () => void;
   duplicateItem: (position: number) => void;
   removeItem: (position: number) => void;
@@ -37,66 +38,75 @@ export interface Lines {
 // The editor opens the new item itself, and a focus would raise the keyboard over its chips.
 const NO_FOCUS = { shouldFocus: false };
 
+/** The form changes its values in place, so whatever is put aside must be a copy. */
+function copyOf<Values>(values: Values): Values {
+  return JSON.parse(JSON.stringify(values));
+}
+
 export function useLines(): Lines {
-  const { newId } = useStores();
+  const { newId, shop } = useStores();
   const { form, openItem } = useEditor();
   const saved = useSavedBooking();
   const items = useFieldArray({ control: form.control, name: 'items', keyName: 'key' });
   const services = useFieldArray({ control: form.control, name: 'services', keyName: 'key' });
-  const [undo, setUndo] = useState<Undo>();
+  const [removals, setRemovals] = useState<Removal[]>([]);
+
+  function linesNow(): BookingLines {
+    const [items, services] = form.getValues(['items', 'services']);
+    return copyOf({ items, services });
+  }
+
+  function remember(removal: Removal | undefined): void {
+    if (removal) setRemovals((earlier) => [...earlier, removal]);
+  }
 
   function insertItem(position: number, item: ItemValues): void {
     items.insert(position, item, NO_FOCUS);
     openItem(item.id, { show: true });
-    setUndo(undefined);
   }
 
   function replaceLines(lines: BookingLines): void {
     items.replace(lines.items);
     services.replace(lines.services);
     form.clearErrors(['items', 'services']);
-    openItem(lines.items.length === 1 ? lines.items[0]?.id : undefined, { show: false });
-    setUndo(undefined);
+  }
+
+  function openSoleItem({ items: [only, another] }: BookingLines): void {
+    openItem(another ? undefined : only?.id, { show: false });
   }
 
   return {
     items: items.fields,
     services: services.fields,
-    undo,
+    lastRemoval: (list) => removals.findLast((removal) => removal.list === list),
+    undo: (removal) => {
+      replaceLines(undone(linesNow(), removal));
+      if (removal.list === 'items') openSoleItem(removal.removed);
+      setRemovals((earlier) => earlier.filter((each) => each !== removal));
+    },
     addItem: () => insertItem(items.fields.length, itemValues(newId())),
     duplicateItem: (position) =>
-      insertItem(position + 1, { ...form.getValues(`items.${position}`), id: newId() }),
+      insertItem(position + 1, { ...copyOf(form.getValues(`items.${position}`)), id: newId() }),
     removeItem: (position) => {
-      const removed = { ...form.getValues(`items.${position}`) };
+      remember(itemRemoval(linesNow(), position));
       items.remove(position);
-      setUndo({
-        message: `Item ${position + 1} removed`,
-        position,
-        run: () => insertItem(position, removed),
-      });
     },
     toggleService: (serviceId) => {
       const ticked = services.fields.flatMap((line, position) =>
         line.serviceId === serviceId ? [position] : [],
       );
-      if (ticked.length > 0) return services.remove(ticked);
-      // Ticking a saved service again brings its saved line back, and with it its price.
-      const kept = saved?.services.filter((line) => line.serviceId === serviceId) ?? [];
-      const added = kept.length > 0 ? kept : [{ id: newId(), serviceId, quantity: 1 }];
-      services.append(
-        added.map((line) => serviceValues(line.id, line)),
-        NO_FOCUS,
-      );
+      if (ticked.length === 0)
+        return services.append(linesForService(serviceId, saved, newId), NO_FOCUS);
+      remember(serviceRemoval(linesNow(), serviceId, shop.getState().shop));
+      services.remove(ticked);
     },
     repeat: (booking) => {
-      const before: BookingLines = JSON.parse(JSON.stringify(form.getValues()));
-      replaceLines(repeatedLines(booking, newId));
-      if (areLinesBlank(before)) return;
-      setUndo({
-        message: 'Your items were replaced',
-        position: 0,
-        run: () => replaceLines(before),
-      });
+      const repeated = repeatedLines(booking, newId);
+      const removal = replacement(linesNow(), repeated);
+      if (!removal) return;
+      remember(removal);
+      replaceLines(repeated);
+      openSoleItem(repeated);
     },
   };
 }

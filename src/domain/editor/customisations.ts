@@ -1,4 +1,5 @@
 import type { ItemValues } from './values';
+import type { GarmentType } from '../schema/records';
 import { formatMeasure } from '../values/format';
 import { joinPresent } from '../values/text';
 import { readMeasure } from '../values/typedNumber';
@@ -32,4 +33,13 @@ export function isCustomisation(field: string): boolean {
 
 export function customisationSummary(item: ItemValues): string {
   return joinPresent(Object.values(SUMMARIES).map((summary) => summary(item)));
+}
+
+/** A sleeveless garment is not asked for these, but one that holds something always shows. */
+export function asksFor(
+  field: 'collar' | 'cuff' | 'sleeveAlteration',
+  item: ItemValues,
+  garment: GarmentType | undefined,
+): boolean {
+  return !garment?.sleeveless || item[field] !== '';
 }

@@ -1,10 +1,11 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { customerFormSchema } from '../customers/form';
+import { typedMoneyOrNone } from '../money/discount';
 import { money, requiredText } from '../schema/fields';
 import { LIMITS } from '../schema/limits';
 import { bookingItemSchema, bookingSchema, paymentSchema } from '../schema/records';
-import { typedMeasure, typedMeasureOrBlank, typedMoney, typedMoneyOrBlank } from '../schema/typed';
+import { typedMeasure, typedMeasureOrBlank, typedMoney } from '../schema/typed';
 import { readMeasure } from '../values/typedNumber';
 
 // How the editor's text becomes values, by the records' own field rules.
@@ -19,10 +20,8 @@ export function steppedQuantity(typed: string, step: 1 | -1): string {
   return String(Math.min(Math.max(next, 1), LIMITS.quantity));
 }
 
-/** Blank and 0 both mean that nothing was received. */
-export const typedAdvance = typedMoneyOrBlank
-  .transform((paise) => paise ?? 0)
-  .pipe(money('Amount'));
+export const typedAdvance = typedMoneyOrNone('Amount');
+export const typedDiscount = typedMoneyOrNone('Discount');
 
 /** What an item saves beside its garment, package, price and quantity. */
 export const itemDetailsSchema = bookingItemSchema
@@ -45,7 +44,7 @@ export const itemDetailsSchema = bookingItemSchema
   });
 
 export const typedAgreedPrice = typedMoney('Agreed price', money('Agreed price'));
-export const typedWork = requiredText('Work to be done', LIMITS.name);
+export const typedWork = requiredText('What the work is', LIMITS.name);
 
 export const newCustomerSchema = customerFormSchema.pick({
   name: true,
@@ -53,10 +52,19 @@ export const newCustomerSchema = customerFormSchema.pick({
   altPhone: true,
 });
 
-export const bookingDetailsSchema = bookingSchema
-  .pick({ dueDate: true, dueTime: true, trialDate: true, completionNotes: true })
-  .extend({
-    amount: typedAdvance,
-    paymentNote: paymentSchema.shape.note,
-    notes: bookingSchema.shape.notes,
-  });
+export const completionSchema = bookingSchema.pick({
+  dueDate: true,
+  dueTime: true,
+  trialDate: true,
+  completionNotes: true,
+  notes: true,
+});
+
+export const paymentPartSchema = z.object({
+  discount: typedDiscount,
+  amount: typedAdvance,
+  method: paymentSchema.shape.method,
+  paymentNote: paymentSchema.shape.note,
+});
+
+export const oldBookSchema = bookingSchema.pick({ bookedOn: true, oldBillNumber: true });

@@ -1,13 +1,15 @@
 import type { z } from 'zod';
 
 import { typedAgreedPrice, typedQuantity, typedWork } from './fields';
-import { isOneOff, packageObstacle, fitsGarment } from './offers';
+import { packageObstacle } from './offers';
+import { isOneOff } from './oneOff';
 import type { ItemValues, ServiceValues } from './values';
-import type { Booking, BookingItem, GarmentType, StitchingPackage } from '../schema/records';
+import type { PricedWork } from '../money/bill';
+import type { Booking, BookingItem } from '../schema/records';
 import { findRecord } from '../shop/lookup';
 import type { Shop } from '../shop/shop';
 
-export { fitsGarment };
+export { fitsGarment } from './offers';
 
 // What one line of the editor costs. A typed price holds whatever else changes. Otherwise a saved
 // line keeps its price until it takes another package or garment, or more pieces.
@@ -17,8 +19,7 @@ interface Offer {
   price: number;
 }
 
-export interface PricedLine extends Offer {
-  quantity: number;
+export interface PricedLine extends PricedWork {
   agreed?: true;
   /** The saved price, when this line has just been given the list's. */
   priceWas?: number;
@@ -39,17 +40,28 @@ function problemAt(field: LineProblem['field'], error: z.ZodError): LineProblem 
   return { field, problem: error.issues[0]?.message ?? error.message };
 }
 
+type Counted = Pick<PricedLine, 'id' | 'quantity'>;
+
 /** `held` is how many pieces the saved price still covers. */
-function listPriced(offer: Offer, quantity: number, saved?: Offer & { held: number }): PricedLine {
-  if (saved && quantity <= saved.held) return { name: saved.name, quantity, price: saved.price };
+function listPriced(line: Counted, offer: Offer, saved?: Offer & { held: number }): PricedLine {
+  if (saved && line.quantity <= saved.held)
+    return { ...line, name: saved.name, price: saved.price };
   const priceWas = saved?.price === offer.price ? undefined : saved?.price;
-  return { name: offer.name, quantity, price: offer.price, priceWas };
+  return { ...line, name: offer.name, price: offer.price, priceWas };
 }
 
-function agreed(name: string, quantity: number, typedPrice: string): LineReading {
+function agreedPriced(line: Counted, name: string, typedPrice: string): LineReading {
   const price = typedAgreedPrice.safeParse(typedPrice);
   if (!price.success) return problemAt('agreedPrice', price.error);
-  return { name, quantity, price: price.data, agreed: true };
+  return { ...line, name, price: price.data, agreed: true };
+}
+
+function counted(line: ItemValues | ServiceValues, given = 0): Counted | LineProblem {
+  const quantity = typedQuantity.safeParse(line.quantity);
+  if (!quantity.success) return problemAt('quantity', quantity.error);
+  return quantity.data < given
+    ? { field: 'quantity', problem: `Quantity cannot be less than the ${given} already given` }
+    : { id: line.id, quantity: quantity.data };
 }
 
 export function savedItem(
@@ -87,17 +99,17 @@ export function readItem(line: ItemValues, shop: Shop, booking: Booking | undefi
   const saved = savedItem(line, booking);
   const offer = chosenOffer(line, shop, saved);
   if ('problem' in offer) return offer;
-  const quantity = typedQuantity.safeParse(line.quantity);
-  if (!quantity.success) return problemAt('quantity', quantity.error);
-  if (isOneOff(line)) return agreed(offer.name, quantity.data, line.agreedPrice);
+  const pieces = counted(line, saved?.given);
+  if ('problem' in pieces) return pieces;
+  if (isOneOff(line)) return agreedPriced(pieces, offer.name, line.agreedPrice);
 
   const before = saved?.packageId === line.packageId ? saved : undefined;
   const name = before?.packageName ?? offer.name;
-  if (line.agreedPrice.trim() !== '') return agreed(name, quantity.data, line.agreedPrice);
-  if (!before) return listPriced(offer, quantity.data);
+  if (line.agreedPrice.trim() !== '') return agreedPriced(pieces, name, line.agreedPrice);
+  if (!before) return listPriced(pieces, offer);
   const holds = before.garmentTypeId === line.garmentTypeId && !before.priceAgreed;
   const held = holds ? before.quantity : 0;
-  return listPriced(offer, quantity.data, { name, price: before.packagePrice, held });
+  return listPriced(pieces, offer, { name, price: before.packagePrice, held });
 }
 
 export function readService(
@@ -111,59 +123,7 @@ export function readService(
   if (!offer.active && !saved) {
     return { field: 'serviceId', problem: `${offer.name} is inactive. Remove it` };
   }
-  const quantity = typedQuantity.safeParse(line.quantity);
-  if (!quantity.success) return problemAt('quantity', quantity.error);
-  return listPriced(offer, quantity.data, saved && { ...saved, held: saved.quantity });
-}
-
-type Choice = Pick<ItemValues, 'id' | 'garmentTypeId' | 'packageId'>;
-
-/** The active garment types, and an inactive one that this line holds or was saved with. */
-export function garmentChoices(
-  line: Choice,
-  shop: Shop,
-  booking: Booking | undefined,
-): GarmentType[] {
-  const saved = booking?.items.find(({ id }) => id === line.id);
-  return shop.garmentTypes.filter(
-    ({ id, active }) => active || id === line.garmentTypeId || id === saved?.garmentTypeId,
-  );
-}
-
-function usablePackages(
-  line: Choice,
-  shop: Shop,
-  booking: Booking | undefined,
-): StitchingPackage[] {
-  const saved = booking?.items.find(({ id }) => id === line.id);
-  return shop.stitchingPackages.filter((offer) =>
-    offer.id === saved?.packageId
-      ? saved.garmentTypeId === line.garmentTypeId || fitsGarment(offer, line.garmentTypeId)
-      : offer.active && fitsGarment(offer, line.garmentTypeId),
-  );
-}
-
-/** The packages that this line could be saved with, and the one it holds even if it could not. */
-export function packageChoices(
-  line: Choice,
-  shop: Shop,
-  booking: Booking | undefined,
-): StitchingPackage[] {
-  const usable = usablePackages(line, shop, booking);
-  return shop.stitchingPackages.filter(
-    (offer) => offer.id === line.packageId || usable.includes(offer),
-  );
-}
-
-/** The package after a change of garment: the same if it fits, else the saved or the only one. */
-export function packageAfterGarmentChange(
-  line: Choice,
-  shop: Shop,
-  booking: Booking | undefined,
-): string {
-  const choices = usablePackages(line, shop, booking).map(({ id }) => id);
-  if (choices.includes(line.packageId)) return line.packageId;
-  const saved = booking?.items.find(({ id }) => id === line.id);
-  if (saved?.garmentTypeId === line.garmentTypeId) return saved.packageId;
-  return choices.length === 1 ? (choices[0] ?? '') : '';
+  const pieces = counted(line);
+  if ('problem' in pieces) return pieces;
+  return listPriced(pieces, offer, saved && { ...saved, held: saved.quantity });
 }

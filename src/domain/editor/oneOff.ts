@@ -11,3 +11,7 @@ export const ONE_OFF_PACKAGE: StitchingPackage = {
   active: true,
   oneOff: true,
 };
+
+export function isOneOff({ packageId }: { packageId: string }): boolean {
+  return packageId === ONE_OFF_PACKAGE.id;
+}

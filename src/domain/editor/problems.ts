@@ -1,9 +1,17 @@
 import { z } from 'zod';
 
-import { dueDateProblem } from './dueDate';
-import { bookingDetailsSchema, itemDetailsSchema, newCustomerSchema } from './fields';
-import { readItem, readService, type LineReading } from './lines';
-import type { BookingValues } from './values';
+import { bookedOnProblem, dueDateProblem } from './dueDate';
+import { estimateOf } from './estimate';
+import {
+  completionSchema,
+  itemDetailsSchema,
+  newCustomerSchema,
+  oldBookSchema,
+  paymentPartSchema,
+  typedAdvance,
+} from './fields';
+import type { LineReading } from './lines';
+import { bookingInEdit, type BookingValues } from './values';
 import { LIMITS } from '../schema/limits';
 import { findRecord } from '../shop/lookup';
 import type { Shop } from '../shop/shop';
@@ -19,8 +27,8 @@ function fieldProblems(schema: z.ZodType, values: unknown, ...under: PropertyKey
   return issues.map(({ path, message }) => ({ path: [...under, ...path], message }));
 }
 
-function lineProblems(reading: LineReading, ...under: PropertyKey[]): FormProblem[] {
-  return 'problem' in reading
+function lineProblems(reading: LineReading | undefined, ...under: PropertyKey[]): FormProblem[] {
+  return reading && 'problem' in reading
     ? [{ path: [...under, reading.field], message: reading.problem }]
     : [];
 }
@@ -44,22 +52,25 @@ function customerProblems(values: BookingValues, shop: Shop): FormProblem[] {
 
 /** Everything that stops the form from being saved, from the top of the screen down. */
 export function bookingProblems(values: BookingValues, shop: Shop, today: Day): FormProblem[] {
-  const saved = findRecord(shop, 'bookings', values.id);
-
-  const paying = bookingDetailsSchema.shape.amount.safeParse(values.amount).data;
+  const saved = bookingInEdit(values, shop);
+  const { lines, discountProblem } = estimateOf(values, shop);
+  const dates = { ...values, today, saved };
+  const paying = typedAdvance.safeParse(values.amount).data;
   const paymentsFull = saved !== undefined && saved.payments.length >= LIMITS.payments;
 
   return [
     ...customerProblems(values, shop),
     ...values.items.flatMap((line, position) => [
-      ...lineProblems(readItem(line, shop, saved), 'items', position),
+      ...lineProblems(lines.items[line.id], 'items', position),
       ...fieldProblems(itemDetailsSchema, line, 'items', position),
     ]),
     ...values.services.flatMap((line, position) =>
-      lineProblems(readService(line, shop, saved), 'services', position),
+      lineProblems(lines.services[line.id], 'services', position),
     ),
-    ...problemIf(dueDateProblem(values.dueDate, today, saved), 'dueDate'),
-    ...fieldProblems(bookingDetailsSchema, values),
+    ...problemIf(dueDateProblem(dates), 'dueDate'),
+    ...fieldProblems(completionSchema, values),
+    ...problemIf(discountProblem, 'discount'),
+    ...fieldProblems(paymentPartSchema, values),
     ...problemIf(
       Boolean(paying) && paymentsFull && `A booking can have at most ${LIMITS.payments} payments`,
       'amount',
@@ -70,6 +81,8 @@ export function bookingProblems(values: BookingValues, shop: Shop, today: Day): 
         'Enter the amount received at shop, or clear this note',
       'paymentNote',
     ),
+    ...problemIf(bookedOnProblem(dates), 'bookedOn'),
+    ...fieldProblems(oldBookSchema, values),
   ];
 }
 

@@ -1,3 +1,4 @@
+import { savedItem } from './lines';
 import { areSameValues, savedValues, type BookingValues } from './values';
 import type { Booking } from '../schema/records';
 
@@ -29,9 +30,13 @@ function withChangedLines<Line extends { id: string }>(
 /** The form for the booking as it now stands, with what the user changed since it opened. */
 export function rebased(typed: BookingValues, opened: BookingValues, now: Booking): BookingValues {
   const latest = savedValues(now, typed);
+  // An item that has had pieces given is not taken as removed, though a draft may have lost it.
+  const removable = opened.items.filter(
+    (line) => !savedItem(line, now)?.given || typed.items.some(({ id }) => id === line.id),
+  );
   return {
     ...withChangedFields(latest, opened, typed),
-    items: withChangedLines(latest.items, opened.items, typed.items),
+    items: withChangedLines(latest.items, removable, typed.items),
     services: withChangedLines(latest.services, opened.services, typed.services),
   };
 }

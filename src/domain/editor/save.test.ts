@@ -117,8 +117,8 @@ test('problems come in the order of the screen, each at its field', () => {
     'items.0.itemNotes: Item notes must be at most 500 characters',
     'items.1.packageId: Choose a package',
     'dueDate: Due date is required',
-    'amount: Amount must be at most 99,99,999.99',
     'notes: Notes must be at most 2,000 characters',
+    'amount: Amount must be at most 99,99,999.99',
   ]);
 });
 
@@ -150,7 +150,14 @@ describe('a booking made on 1 March, on the 10th', () => {
   });
 
   test('due 5 March warns and saves', () => {
-    expect(dueDateWarning('2027-03-05', small.today, small.booking(form.id))).toMatch(/has passed/);
+    expect(
+      dueDateWarning({
+        ...form,
+        dueDate: '2027-03-05',
+        today: small.today,
+        saved: small.booking(form.id),
+      }),
+    ).toMatch(/has passed/);
     expect(small.save({ ...form, dueDate: '2027-03-05' }).dueDate).toBe('2027-03-05');
   });
 
@@ -174,12 +181,25 @@ describe('a booking made on 1 March, on the 10th', () => {
   });
 });
 
-test('only a trial after the due date warns', () => {
-  expect(
-    ['', '2027-03-12', '2027-03-13'].map(
-      (trial) => trialDateWarning(trial, '2027-03-12') !== undefined,
-    ),
-  ).toEqual([false, false, true]);
+test.each([
+  ['', undefined],
+  ['2027-03-10', undefined],
+  ['2027-03-12', undefined],
+  ['2027-03-13', 'The trial is after the due date. You can still save.'],
+  ['2026-03-11', 'This trial date has passed. You can still save.'],
+])('a trial on %j, for the 12th', (trial, warning) => {
+  const dates = { dueDate: '2027-03-12', bookedOn: '', today: small.today, saved: undefined };
+  expect(trialDateWarning(trial, dates)).toBe(warning);
+});
+
+test.each([
+  ['2028-03-10', undefined],
+  ['2072-03-17', 'This due date is more than a year away. You can still save.'],
+  ['20720-03-17', undefined],
+])('a due date of %s', (dueDate, warning) => {
+  expect(dueDateWarning({ dueDate, bookedOn: '', today: small.today, saved: undefined })).toBe(
+    warning,
+  );
 });
 
 test.each([

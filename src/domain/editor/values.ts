@@ -1,10 +1,13 @@
 import { z } from 'zod';
 
 import { usualDueDate } from './dueDate';
-import { ONE_OFF_PACKAGE } from './oneOff';
+import { isOneOff } from './oneOff';
 import type { Booking, BookingItem, BookingService } from '../schema/records';
-import type { ChangeContext } from '../shop/shop';
+import { findRecord } from '../shop/lookup';
+import type { ChangeContext, Shop } from '../shop/shop';
 import { formatMeasure, moneyAsTyped } from '../values/format';
+
+export const STAGES = ['Booked', 'InProgress', 'Ready', 'Collected'] as const;
 
 // Every field but an id has a blank to fall back on, so a draft from before it existed still opens.
 const text = z.string().catch('');
@@ -44,6 +47,7 @@ export const bookingValuesSchema = z.object({
   id: z.string(),
   paymentId: z.string(),
   newCustomerId: z.string(),
+  isEdit: flag,
 
   customerId: text,
   customerQuery: text,
@@ -55,9 +59,15 @@ export const bookingValuesSchema = z.object({
   dueTime: text,
   trialDate: text,
   completionNotes: text,
-  amount: text,
-  paymentNote: text,
   notes: text,
+  discount: text,
+  amount: text,
+  method: z.string().catch('Cash'),
+  paymentNote: text,
+  bookedOn: text,
+  oldBillNumber: text,
+  /** How far a new booking from the old book has already come. */
+  stage: z.enum(STAGES).catch('Booked'),
 });
 
 export type ItemValues = z.infer<typeof itemValuesSchema>;
@@ -65,13 +75,13 @@ export type ServiceValues = z.infer<typeof serviceValuesSchema>;
 export type BookingValues = z.infer<typeof bookingValuesSchema>;
 export type BookingLines = Pick<BookingValues, 'items' | 'services'>;
 
-type FormContext = Pick<ChangeContext, 'today' | 'newId'>;
+export type FormContext = Pick<ChangeContext, 'today' | 'newId'>;
 
 export function itemValues(id: string, item?: BookingItem): ItemValues {
   return itemValuesSchema.parse({
     ...item,
     id,
-    work: item?.packageId === ONE_OFF_PACKAGE.id && item.packageName,
+    work: item && isOneOff(item) && item.packageName,
     agreedPrice: item?.priceAgreed && moneyAsTyped(item.packagePrice),
     quantity: String(item?.quantity ?? 1),
     fabricMetres: item?.fabricMetres !== undefined && formatMeasure(item.fabricMetres),
@@ -92,10 +102,20 @@ export function savedValues(saved: Booking, { paymentId, newCustomerId }: FormId
     ...saved,
     paymentId,
     newCustomerId,
+    isEdit: true,
     newCustomer: {},
     items: saved.items.map((item) => itemValues(item.id, item)),
     services: saved.services.map((line) => serviceValues(line.id, line)),
+    discount: saved.discount && moneyAsTyped(saved.discount),
   });
+}
+
+/** A new booking's form never asks, so that typing in it does not wait on the index of bookings. */
+export function bookingInEdit(
+  { id, isEdit }: Pick<BookingValues, 'id' | 'isEdit'>,
+  shop: Shop,
+): Booking | undefined {
+  return isEdit ? findRecord(shop, 'bookings', id) : undefined;
 }
 
 /** The form for a saved booking or, without one, for a new booking. */
@@ -125,7 +145,7 @@ export function areLinesBlank({ items, services }: BookingLines): boolean {
 function repeatedItem(item: BookingItem, id: string): ItemValues {
   const line = { ...itemValues(id, item), tailor: '' };
   // A one-off job has no list price to go back to.
-  if (!item.priceAgreed || item.packageId === ONE_OFF_PACKAGE.id) return line;
+  if (!item.priceAgreed || isOneOff(item)) return line;
   return { ...line, agreedPrice: '', priceLastTime: item.packagePrice };
 }
 

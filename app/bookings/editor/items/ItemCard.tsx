@@ -7,29 +7,31 @@ import { Disclosure } from '@/components/Disclosure';
 import { StepperField } from '@/components/form/StepperField';
 import { useScrolling } from '@/components/Scroller';
 import { Caption, Text } from '@/components/Text';
+import { isOneOff } from '@/domain/editor/oneOff';
 import { findRecord } from '@/domain/shop/lookup';
 import { joinPresent } from '@/domain/values/text';
-import { useShop } from '@/hooks/useStores';
 
-import { useEditor, useEditorState } from '../editorContext';
+import {
+  useEditor,
+  useEditorState,
+  useSavedItem,
+  useShopPart,
+  type ItemPlace,
+} from '../editorContext';
 import { LineAmount } from '../LineAmount';
 import { offerTitle } from '../offerTitle';
 import { Customisations } from './Customisations';
-import { GarmentAndPackage } from './GarmentAndPackage';
+import { GarmentField } from './GarmentField';
+import { PackageField } from './PackageField';
 import { SuggestingField } from './SuggestingField';
 
-interface Place {
-  id: string;
-  position: number;
-}
-
-function ItemSummary({ id, position }: Place): ReactElement {
-  const shop = useShop();
+function ItemSummary({ id, position }: ItemPlace): ReactElement {
   // A folded item has no fields on the screen, so its values cannot change under this summary.
   const item = useEditor().form.getValues(`items.${position}`);
-  const garment = findRecord(shop, 'garmentTypes', item.garmentTypeId)?.name;
-  const offer = findRecord(shop, 'stitchingPackages', item.packageId);
-  const detail = joinPresent([offer && offerTitle(offer), item.fabric.trim(), item.design.trim()]);
+  const garment = useShopPart((shop) => findRecord(shop, 'garmentTypes', item.garmentTypeId)?.name);
+  const offer = useShopPart((shop) => findRecord(shop, 'stitchingPackages', item.packageId));
+  const work = isOneOff(item) ? item.work.trim() : offer && offerTitle(offer);
+  const detail = joinPresent([work, item.fabric.trim(), item.design.trim()]);
   return (
     <>
       <Text as="strong">{joinPresent([`Item ${position + 1}`, garment])}</Text>
@@ -39,7 +41,7 @@ function ItemSummary({ id, position }: Place): ReactElement {
   );
 }
 
-interface Props extends Place {
+interface Props extends ItemPlace {
   onDuplicate?: () => void;
   onRemove?: () => void;
   onGoToServices: () => void;
@@ -55,6 +57,7 @@ export function ItemCard({
   const { form, openItem } = useEditor();
   const isOpen = useEditorState(({ openItemId }) => openItemId === id);
   const shouldShow = useEditorState(({ itemToShow }) => itemToShow === id);
+  const given = useSavedItem(id)?.given;
   const { reveal } = useScrolling();
   const card = useRef<View>(null);
 
@@ -74,7 +77,8 @@ export function ItemCard({
       </Disclosure>
       {isOpen && (
         <>
-          <GarmentAndPackage id={id} position={position} />
+          <GarmentField id={id} position={position} />
+          <PackageField id={id} position={position} />
           <StepperField
             control={form.control}
             name={`items.${position}.quantity`}
@@ -84,12 +88,13 @@ export function ItemCard({
           >
             <LineAmount list="items" lineId={id} />
           </StepperField>
+          {given && <Caption>{`Already given: ${given}. This item cannot be removed.`}</Caption>}
           <SuggestingField position={position} field="fabric" label="Fabric" />
           <SuggestingField position={position} field="design" label="Design" />
           <Customisations position={position} onGoToServices={onGoToServices} />
           <ButtonRow>
             {onDuplicate && <Button kind="secondary" title="Duplicate" onPress={onDuplicate} />}
-            {onRemove && <Button kind="danger" title="Remove" onPress={onRemove} />}
+            {onRemove && !given && <Button kind="danger" title="Remove" onPress={onRemove} />}
           </ButtonRow>
         </>
       )}

@@ -1,27 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { Inset } from '@/components/Card';
-import { Column, Row } from '@/components/layout';
 import { Warning } from '@/components/Notice';
-import { Text } from '@/components/Text';
 import { LIMITS } from '@/domain/schema/limits';
 
-import type { Lines, Undo } from '../useLines';
+import { UndoBar } from '../UndoBar';
+import type { Lines } from '../useLines';
 import { ItemCard } from './ItemCard';
-
-function UndoBar({ undo }: { undo: Undo }): ReactElement {
-  return (
-    <Inset>
-      <Row spread>
-        <Text role="alert">{undo.message}</Text>
-        <Column>
-          <Button kind="outlined" title="Undo" onPress={undo.run} />
-        </Column>
-      </Row>
-    </Inset>
-  );
-}
 
 export function Items({
   lines,
@@ -30,7 +15,8 @@ export function Items({
   lines: Lines;
   onGoToServices: () => void;
 }): ReactElement {
-  const { items, undo } = lines;
+  const { items } = lines;
+  const removal = lines.lastRemoval('items');
   const isFull = items.length >= LIMITS.items;
   const cards = items.map(({ id }, position) => (
     <ItemCard
@@ -42,7 +28,9 @@ export function Items({
       onGoToServices={onGoToServices}
     />
   ));
-  if (undo) cards.splice(undo.position, 0, <UndoBar key="undo" undo={undo} />);
+  if (removal) {
+    cards.splice(removal.position, 0, <UndoBar key="undo" removal={removal} onUndo={lines.undo} />);
+  }
 
   return (
     <>
