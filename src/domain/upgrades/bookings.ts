@@ -9,6 +9,10 @@ const METHODS_BY_NOTE = new Map<string | undefined, Method>([
   ['upi at the counter', 'UPI'],
 ]);
 
+export function methodOfNote(note: string | undefined): Method | undefined {
+  return METHODS_BY_NOTE.get(note?.trim().toLowerCase());
+}
+
 /** Format 1 did not record an undo. It is any change but a step forward or a cancel. */
 function isUndo(before: StatusChange | undefined, { status }: StatusChange): boolean {
   if (!before) return false;
@@ -37,7 +41,7 @@ export function bookingToFormat2(booking: Booking, earlier: Collections): Bookin
       packageName: findRecord(earlier, 'stitchingPackages', item.packageId)?.name,
     })),
     payments: payments.map((payment) => {
-      const method = METHODS_BY_NOTE.get(payment.note?.trim().toLowerCase());
+      const method = methodOfNote(payment.note);
       return method ? { ...payment, method } : payment;
     }),
     statusHistory: statusHistory.map((change, position) =>
