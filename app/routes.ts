@@ -11,8 +11,8 @@ export type Routes = {
   Home: undefined;
   Bookings: { filter: BookingFilter } | undefined;
   Booking: { id: string };
-  NewBooking: { customerId?: string; repeatOf?: string; resumeDraft?: boolean } | undefined;
-  EditBooking: { id: string; itemId?: string };
+  NewBooking: { customerId?: string; repeatOf?: string; draftId?: string } | undefined;
+  EditBooking: { id: string; itemId?: string; resumeDraft?: boolean };
   Customers: { owing: 'handedOver' | 'all' } | undefined;
   Customer: { id: string };
   CustomerEditor: { id: string } | undefined;

@@ -24,6 +24,7 @@ export function createAppStores(services: Services): AppStores {
   const enqueue = createQueue();
   const shop = createShopStore(repository, enqueue, services);
   const draft = createDraftStore(repository, enqueue);
+  shop.subscribe(draft.dropSpent);
   const launch = createLaunchStore({ storage, repository, shop, draft });
   const wholeShop = createWholeShop({ services, repository, enqueue, shop, draft, launch });
 
