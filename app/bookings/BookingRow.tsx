@@ -1,18 +1,24 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { OpenerCard } from '@/components/Card';
+import { EdgeCard } from '@/components/Card';
 import { Column, Row } from '@/components/layout';
 import { StatusPill } from '@/components/Pill';
+import { Tappable } from '@/components/Tappable';
 import { Caption, Text } from '@/components/Text';
-import { dueSummary, garmentSummary } from '@/domain/bookings/describe';
-import { isOverdue, STATUS_LABELS } from '@/domain/bookings/status';
-import { standingOf } from '@/domain/money/pricing';
+import { dueSummary, oldBillSummary, workSummary } from '@/domain/bookings/describe';
+import { STATUS_LABELS } from '@/domain/bookings/status';
+import { figuresOf } from '@/domain/money/bill';
 import type { Booking } from '@/domain/schema/records';
 import { findRecord } from '@/domain/shop/lookup';
+import { joinPresent } from '@/domain/values/text';
 import { useMoney, useShop, useToday } from '@/hooks/useStores';
+import { space } from '@/theme/measures';
+import { face } from '@/theme/type';
 
 import { useRoutes } from '../routes';
+import { DueCaption } from './DueCaption';
 import { standingTone, standingWords } from './StandingFigure';
 
 interface Props {
@@ -28,54 +34,72 @@ export const BookingRow = memo(function BookingRow({ booking, onHandOver }: Prop
 
   const { id, number, status } = booking;
   const customer = findRecord(shop, 'customers', booking.customerId)?.name;
-  const garments = garmentSummary(shop, booking);
-  const due = dueSummary(booking, today);
-  const total = `Total ${money(booking.priceSnapshot.total)}`;
-  const standing = standingOf(booking);
+  const oldBill = oldBillSummary(booking);
+  const work = workSummary(shop, booking);
+  const { total, standing } = figuresOf(booking);
+  const charged = `Total ${money(total)}`;
   const owed = standingWords(standing, money);
+  const due = dueSummary(booking, today);
+  const words = [oldBill, due, STATUS_LABELS[status], customer, work, charged, owed];
+  const isReady = status === 'Ready';
 
   return (
-    <OpenerCard
-      label={[
-        `Booking ${number}`,
-        due,
-        STATUS_LABELS[status],
-        customer,
-        garments,
-        total,
-        owed,
-      ].join(', ')}
-      onPress={() => routes.push('Booking', { id })}
-      below={
-        status === 'Ready' && (
-          <Button
-            kind="outlined"
-            title="Hand over"
-            label={`Hand over booking ${number}`}
-            onPress={() => onHandOver(booking)}
-          />
-        )
-      }
-    >
-      <Row spread wrap gap="tight">
-        <Column>
-          <Text as="amount">#{number}</Text>
-          <Caption tone={isOverdue(booking, today) ? 'red' : 'softInk'}>{due}</Caption>
-        </Column>
-        <StatusPill status={status} />
+    <EdgeCard>
+      <Row wrap style={styles.card}>
+        <Tappable
+          label={joinPresent([`Booking ${number}`, ...words], ', ')}
+          onPress={() => routes.push('Booking', { id })}
+          style={styles.opener}
+        >
+          <Column gap="hair" style={[styles.lines, isReady && styles.beforeHandOver]}>
+            <Row spread wrap gap="tight">
+              <Text as="amount">{joinPresent([`#${number}`, customer])}</Text>
+              {!isReady && <StatusPill status={status} />}
+            </Row>
+            {oldBill && <Caption as="smallFigure">{oldBill}</Caption>}
+            <DueCaption booking={booking} />
+            <Caption>{work}</Caption>
+            <Row wrap style={styles.figures}>
+              <Caption as="smallFigure">{charged}</Caption>
+              <Text as="smallFigure" tone={standingTone(standing)} style={styles.owed}>
+                {owed}
+              </Text>
+            </Row>
+          </Column>
+        </Tappable>
+        {isReady && (
+          <Column style={styles.side}>
+            <StatusPill status={status} />
+            <Row>
+              <Button
+                kind="outlined"
+                title="Hand over"
+                label={`Hand over booking ${number}`}
+                onPress={() => onHandOver(booking)}
+              />
+            </Row>
+          </Column>
+        )}
       </Row>
-      <Column>
-        <Text as="strong">{customer}</Text>
-        <Caption>{garments}</Caption>
-      </Column>
-      <Row spread wrap gap="tight">
-        <Text as="amount" tone="softInk">
-          {total}
-        </Text>
-        <Text as="amount" tone={standingTone(standing)}>
-          {owed}
-        </Text>
-      </Row>
-    </OpenerCard>
+    </EdgeCard>
   );
+});
+
+/** Any narrower, and Hand over goes onto a line of its own. */
+const NARROWEST_LINES = 190;
+
+const styles = StyleSheet.create({
+  card: { gap: 0, alignItems: 'stretch', justifyContent: 'flex-end' },
+  opener: { flexGrow: 1, flexBasis: NARROWEST_LINES },
+  lines: { paddingHorizontal: space.gutter, paddingVertical: space.between },
+  beforeHandOver: { paddingRight: 0 },
+  figures: { rowGap: 0 },
+  owed: { fontFamily: face.medium },
+  side: {
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: space.close,
+    paddingVertical: space.between,
+    paddingRight: space.gutter,
+  },
 });

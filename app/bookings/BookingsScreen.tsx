@@ -1,37 +1,43 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
+import { Button, IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { FilterChips } from '@/components/FilterChips';
+import { Column, Row } from '@/components/layout';
 import { SearchBox } from '@/components/SearchBox';
 import {
   BOOKING_FILTERS,
   FILTER_LABELS,
-  filterBookings,
   filterInForce,
-  searchBookings,
+  listsHistory,
 } from '@/domain/bookings/queries';
+import { searchBookings } from '@/domain/garments/searchBookings';
 import { countOf } from '@/domain/values/format';
-import { useShop, useToday } from '@/hooks/useStores';
+import { useIsWhole, useShop, useToday } from '@/hooks/useStores';
 
 import type { RouteProps } from '../routes';
 import { BookingList } from './BookingList';
+import { HistoryOnItsWay } from './HistoryOnItsWay';
 import { PushedScreen } from '../shared/PushedScreen';
 
 const FILTERS = BOOKING_FILTERS.map((value) => ({ value, title: FILTER_LABELS[value] }));
 
 export function BookingsScreen({ route, navigation }: RouteProps<'Bookings'>): ReactElement {
   const shop = useShop();
+  const isWhole = useIsWhole();
   const today = useToday();
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState(route.params?.filter);
 
   const filter = filterInForce(chosen, query);
-  const filtered = useMemo(() => filterBookings(shop, filter, today), [shop, filter, today]);
-  const found = useMemo(() => searchBookings(shop, filtered, query), [shop, filtered, query]);
+  const mustWait = !isWhole && listsHistory(filter);
+  const found = useMemo(
+    () => (mustWait ? undefined : searchBookings(shop, filter, query, today)),
+    [mustWait, shop, filter, query, today],
+  );
 
   const empty =
-    shop.bookings.length === 0 ? (
+    isWhole && shop.bookings.length === 0 ? (
       <EmptyState
         icon="bookings"
         title="No bookings yet"
@@ -45,7 +51,7 @@ export function BookingsScreen({ route, navigation }: RouteProps<'Bookings'>): R
         title="No bookings found"
         line={
           filter === 'All'
-            ? 'Try a name, part of a phone, or a number like #12.'
+            ? 'Try a name, part of a phone, a fabric, or a number like #12.'
             : `There are none under ${FILTER_LABELS[filter]}.`
         }
       >
@@ -58,20 +64,34 @@ export function BookingsScreen({ route, navigation }: RouteProps<'Bookings'>): R
   return (
     <PushedScreen
       title="Bookings"
-      subtitle={`${FILTER_LABELS[filter]} · ${countOf(found.length, 'booking')}`}
+      subtitle={`${FILTER_LABELS[filter]} · ${found ? countOf(found.length, 'booking') : '…'}`}
       controls={
         <>
-          <SearchBox
-            label="Search bookings"
-            hint="Name, phone or number"
-            value={query}
-            onChange={setQuery}
-          />
+          <Row>
+            <Column fill>
+              <SearchBox
+                label="Search bookings"
+                hint="Name, phone or number"
+                value={query}
+                onChange={setQuery}
+              />
+            </Column>
+            <IconButton
+              inset
+              icon="print"
+              label="Open orders"
+              onPress={() => navigation.navigate('Paper', { kind: 'openOrders' })}
+            />
+          </Row>
           <FilterChips options={FILTERS} value={filter} onChange={setChosen} />
         </>
       }
     >
-      <BookingList entries={found} view={`${filter} ${query}`} empty={empty} />
+      <BookingList
+        entries={found ?? []}
+        view={`${filter} ${query}`}
+        empty={found ? empty : <HistoryOnItsWay />}
+      />
     </PushedScreen>
   );
 }

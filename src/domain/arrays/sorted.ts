@@ -24,3 +24,20 @@ export function inNameOrder<Entry extends { name: string }>(list: readonly Entry
     .sort((left, right) => compareText(left.key, right.key))
     .map(({ entry }) => entry);
 }
+
+/** Adds sorted arrivals to a sorted list where it stands, moving each of its entries at most once. */
+export function mergeInto<Entry>(
+  list: Entry[],
+  arrivals: readonly Entry[],
+  compare: (left: Entry, right: Entry) => number,
+): void {
+  let old = list.length - 1;
+  for (const arrival of arrivals) list.push(arrival);
+  for (let waiting = arrivals.length; waiting > 0; waiting -= 1) {
+    const arrival = arrivals[waiting - 1] as Entry;
+    for (; old >= 0 && compare(list[old] as Entry, arrival) > 0; old -= 1) {
+      list[old + waiting] = list[old] as Entry;
+    }
+    list[old + waiting] = arrival;
+  }
+}

@@ -1,11 +1,14 @@
-import { isDueToday, isOverdue } from './status';
+import { givenSummary, pieceCount } from './pieces';
+import { isActive, isDueToday, isOverdue } from './status';
 import type { Booking, BookingItem } from '../schema/records';
 import { requireRecord } from '../shop/lookup';
 import type { Shop } from '../shop/shop';
-import { formatDay, formatTime, type Day } from '../values/dates';
+import { dayOfInstant, formatDay, formatTime, type Day } from '../values/dates';
 import { formatMeasure } from '../values/format';
-import { joinPresent } from '../values/text';
+import { isolated, joinPresent } from '../values/text';
 import { fromThousandths, toThousandths } from '../values/typedNumber';
+
+export { pieceCount };
 
 export function garmentAndCount(shop: Shop, item: BookingItem): string {
   return `${requireRecord(shop, 'garmentTypes', item.garmentTypeId).name} × ${item.quantity}`;
@@ -18,14 +21,34 @@ export function garmentSummary(shop: Shop, { items }: Booking): string {
   return joinPresent([first && garmentAndCount(shop, first), more > 0 && `${more} more`], ' + ');
 }
 
-export function dueSummary(booking: Booking, today: Day): string {
-  const day = isDueToday(booking, today) ? 'today' : formatDay(booking.dueDate);
-  const due = joinPresent([day, booking.dueTime && formatTime(booking.dueTime)], ', ');
-  return isOverdue(booking, today) ? `Overdue since ${due}` : `Due ${due}`;
+/** "Shirt × 2 + 1 more · 5 pieces", or with some handed over early, "… · 2 of 5 given". */
+export function workSummary(shop: Shop, booking: Booking): string {
+  const pieces = booking.items.length > 1 && `${pieceCount(booking)} pieces`;
+  return joinPresent([garmentSummary(shop, booking), givenSummary(booking) ?? pieces]);
 }
 
-export function pieceCount({ items }: Booking): number {
-  return items.reduce((sum, item) => sum + item.quantity, 0);
+/** Both are overdue, but late work waits on the shop, and ready clothes on their owner. */
+export function delayOf(booking: Booking, today: Day): 'late' | 'waiting' | undefined {
+  if (!isOverdue(booking, today)) return undefined;
+  return booking.status === 'Ready' ? 'waiting' : 'late';
+}
+
+/** When a booking is due or, once it is closed, the day that it ended. */
+export function dueSummary(booking: Booking, today: Day): string {
+  const { status, statusHistory, updatedAt, dueDate, dueTime } = booking;
+  if (!isActive(status)) {
+    const ended = formatDay(dayOfInstant(statusHistory.at(-1)?.at ?? updatedAt));
+    return status === 'Collected' ? `Collected on ${ended}` : `Cancelled on ${ended}`;
+  }
+  const delay = delayOf(booking, today);
+  if (delay === 'waiting') return `Awaiting pickup, due ${formatDay(dueDate)}`;
+  const day = isDueToday(booking, today) ? 'today' : formatDay(dueDate);
+  const due = joinPresent([day, dueTime && formatTime(dueTime)], ', ');
+  return delay === 'late' ? `Overdue since ${due}` : `Due ${due}`;
+}
+
+export function oldBillSummary({ oldBillNumber }: Booking): string | undefined {
+  return oldBillNumber && `Old bill ${isolated(oldBillNumber)}`;
 }
 
 /** An item's metres are for the whole line, whatever its quantity. */

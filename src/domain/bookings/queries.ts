@@ -1,11 +1,9 @@
 import { isActive, isDueToday, isOverdue, STATUS_LABELS } from './status';
 import { rememberEach } from '../arrays/remember';
-import { positionIn } from '../arrays/sorted';
-import { matchingCustomerIds } from '../customers/search';
 import type { Booking } from '../schema/records';
 import type { Shop } from '../shop/shop';
 import type { Day } from '../values/dates';
-import { compareText, fold } from '../values/text';
+import { compareText } from '../values/text';
 
 export const BOOKING_FILTERS = [
   'Active',
@@ -14,6 +12,7 @@ export const BOOKING_FILTERS = [
   'Booked',
   'InProgress',
   'Ready',
+  'TrialsToday',
   'Collected',
   'Cancelled',
   'All',
@@ -26,6 +25,7 @@ export const FILTER_LABELS: Record<BookingFilter, string> = {
   Active: 'Active',
   DueToday: 'Due today',
   Overdue: 'Overdue',
+  TrialsToday: 'Trials today',
   All: 'All',
 };
 
@@ -45,57 +45,49 @@ export const activeBookings = rememberEach((bookings: readonly Booking[]): reado
   bookings.filter(({ status }) => isActive(status)).sort(byDue),
 );
 
+/** Whether a filter lists closed bookings, which are missing until the history has been read. */
+export function listsHistory(filter: BookingFilter): boolean {
+  return filter === 'All' || filter === 'Collected' || filter === 'Cancelled';
+}
+
+function passing(filter: BookingFilter, today: Day): (booking: Booking) => boolean {
+  switch (filter) {
+    case 'Active':
+      return ({ status }) => isActive(status);
+    case 'DueToday':
+      return (booking) => isDueToday(booking, today);
+    case 'Overdue':
+      return (booking) => isOverdue(booking, today);
+    case 'TrialsToday':
+      return ({ status, trialDate }) => trialDate === today && isActive(status);
+    default:
+      return ({ status }) => status === filter;
+  }
+}
+
+/** Those of some bookings that a filter lists: history in the order given, the rest soonest due first. */
+export function narrowTo(
+  filter: BookingFilter,
+  bookings: readonly Booking[],
+  today: Day,
+): readonly Booking[] {
+  if (filter === 'All') return bookings;
+  const passed = bookings.filter(passing(filter, today));
+  return listsHistory(filter) ? passed : passed.sort(byDue);
+}
+
+/** History newest first, and work in hand soonest due first. */
 export function filterBookings(
   { bookings }: Shop,
   filter: BookingFilter,
   today: Day,
 ): readonly Booking[] {
-  switch (filter) {
-    case 'All':
-      return bookings.slice().reverse();
-    case 'Collected':
-    case 'Cancelled':
-      return bookings.filter(({ status }) => status === filter).reverse();
-    case 'Active':
-      return activeBookings(bookings);
-    case 'DueToday':
-      return activeBookings(bookings).filter((booking) => isDueToday(booking, today));
-    case 'Overdue':
-      return activeBookings(bookings).filter((booking) => isOverdue(booking, today));
-    default:
-      return activeBookings(bookings).filter(({ status }) => status === filter);
-  }
+  return listsHistory(filter)
+    ? narrowTo(filter, bookings, today).slice().reverse()
+    : activeBookings(bookings).filter(passing(filter, today));
 }
 
 /** A search looks through every booking, unless the user has chosen where to look. */
-export function filterInForce<Filter extends BookingFilter>(
-  chosen: Filter | undefined,
-  query: string,
-): Filter | 'Active' | 'All' {
+export function filterInForce(chosen: BookingFilter | undefined, query: string): BookingFilter {
   return chosen ?? (query.trim() === '' ? 'Active' : 'All');
-}
-
-function bookingNumbered({ bookings }: Shop, number: number): Booking | undefined {
-  const found = bookings[positionIn(bookings, (booking) => booking.number < number)];
-  return found?.number === number ? found : undefined;
-}
-
-/** "#12" is booking 12 alone. "12" is booking 12 first, then the customers whose phones hold 12. */
-export function searchBookings(
-  shop: Shop,
-  among: readonly Booking[],
-  query: string,
-): readonly Booking[] {
-  const folded = fold(query);
-  if (folded === '') return among;
-
-  const digits = /^(?:# ?0*)?([1-9]\d*)$/.exec(folded)?.[1];
-  const numbered = digits ? bookingNumbered(shop, Number(digits)) : undefined;
-  const first = numbered && among.includes(numbered) ? [numbered] : [];
-  if (digits && folded.startsWith('#')) return first;
-
-  const customerIds = matchingCustomerIds(shop, query);
-  return first.concat(
-    among.filter((booking) => booking !== numbered && customerIds.has(booking.customerId)),
-  );
 }

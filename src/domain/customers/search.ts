@@ -1,56 +1,21 @@
-import { positionIn } from '../arrays/sorted';
-import { liveIndex } from '../indexes/liveIndex';
+import { answering, DIRECTORY, type Listing } from './directory';
 import type { Customer } from '../schema/records';
 import { findRecord } from '../shop/lookup';
 import type { Shop } from '../shop/shop';
-import { cleanPhone, looksLikePhone, phoneKey, phoneMatcher } from '../values/phone';
-import { fold } from '../values/text';
-
-interface Listing {
-  customer: Customer;
-  name: string;
-  phone: string;
-  altPhone: string;
-}
-
-function positionOf(directory: readonly Listing[], name: string, id: string): number {
-  return positionIn(directory, (listing) =>
-    listing.name === name ? listing.customer.id < id : listing.name < name,
-  );
-}
-
-/** Every customer in order of name, with the keys that searches compare. */
-export const DIRECTORY = liveIndex<Customer, Listing[]>({
-  create: () => [],
-  add: (directory, customer) => {
-    const name = fold(customer.name);
-    const listing = {
-      customer,
-      name,
-      phone: phoneKey(customer.phone),
-      altPhone: phoneKey(customer.altPhone ?? ''),
-    };
-    directory.splice(positionOf(directory, name, customer.id), 0, listing);
-  },
-  remove: (directory, { id, name }) => directory.splice(positionOf(directory, fold(name), id), 1),
-});
-
-function narrowed(listings: readonly Listing[], term: string): Listing[] {
-  if (!looksLikePhone(term)) return listings.filter(({ name }) => name.includes(term));
-  const matches = phoneMatcher(term);
-  return listings.filter(
-    ({ name, phone, altPhone }) => matches(phone) || matches(altPhone) || name.includes(term),
-  );
-}
-
-/** The words of a query, folded. A phone is one term, whatever spaces it was typed with. */
-export function searchTerms(query: string): string[] {
-  const folded = fold(query);
-  return looksLikePhone(folded) ? [folded] : folded.split(' ').filter(Boolean);
-}
+import { cleanPhone, phoneKey, phonesIn } from '../values/phone';
+import { searchKey } from '../values/searchKey';
+import { searchTerms } from '../values/searchTerms';
 
 function matchingListings(shop: Shop, query: string): readonly Listing[] {
-  return searchTerms(query).reduce<readonly Listing[]>(narrowed, DIRECTORY.of(shop.customers));
+  return searchTerms(query).reduce<readonly Listing[]>(
+    (listings, term) => listings.filter(answering(term)),
+    DIRECTORY.of(shop.customers).listings,
+  );
+}
+
+export function anyoneMatches(shop: Shop, query: string): boolean {
+  const tests = searchTerms(query).map(answering);
+  return DIRECTORY.of(shop.customers).listings.some((one) => tests.every((test) => test(one)));
 }
 
 export function matchingCustomerIds(shop: Shop, query: string): Set<string> {
@@ -59,13 +24,19 @@ export function matchingCustomerIds(shop: Shop, query: string): Set<string> {
 
 /** Customers with every word in their name or phones. Names that start with the text come first. */
 export function searchCustomers(shop: Shop, query: string): Customer[] {
-  const folded = fold(query);
+  const found = matchingListings(shop, query);
+  const start = searchKey(query.trim()).joined;
+  if (start === '') return found.map(({ customer }) => customer);
   const leading: Customer[] = [];
   const others: Customer[] = [];
-  for (const { customer, name } of matchingListings(shop, query)) {
-    (name.startsWith(folded) ? leading : others).push(customer);
+  for (const { customer, name } of found) {
+    (name.joined.startsWith(start) ? leading : others).push(customer);
   }
   return leading.concat(others);
+}
+
+function keysOf(customer: Customer | undefined): string[] {
+  return [customer?.phone, customer?.altPhone].map((phone) => phoneKey(phone ?? ''));
 }
 
 /** Other customers who have a phone that is being given to this one. Phones it had already pass. */
@@ -74,13 +45,14 @@ export function customersSharingPhone(
   id: string,
   typed: readonly string[],
 ): Customer[] {
-  const saved = findRecord(shop, 'customers', id);
-  const had = [saved?.phone, saved?.altPhone].map((phone) => phoneKey(phone ?? ''));
+  const had = keysOf(findRecord(shop, 'customers', id));
   const keys = typed
+    .flatMap(phonesIn)
     .map((phone) => phoneKey(cleanPhone(phone)))
-    .filter((key) => key !== '' && !had.includes(key));
+    .filter((key) => /^\d+$/.test(key) && !had.includes(key));
   if (keys.length === 0) return [];
+  const anyKey = new RegExp(` (?:${keys.join('|')})(?!\\d)`);
   return DIRECTORY.of(shop.customers)
-    .filter(({ phone, altPhone }) => keys.includes(phone) || keys.includes(altPhone))
+    .listings.filter(({ phones }) => anyKey.test(phones))
     .map(({ customer }) => customer);
 }

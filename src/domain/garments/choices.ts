@@ -1,14 +1,13 @@
-import { liveIndex, type LiveIndex } from '../indexes/liveIndex';
-import type { Booking } from '../schema/records';
-import { fold } from '../values/text';
+import { searchKey, type SearchKey } from '../values/searchKey';
 
 /** The fields of an item whose text comes up again and again. */
 export type ChoiceField = 'fabric' | 'design' | 'collar' | 'cuff' | 'tailor';
 
-/** One fabric, design, collar or cuff, however it has been spelt. */
+/** One fabric, design, collar, cuff or name, however it has been spelt. */
 export interface Choice {
-  /** The folded text that its spellings share. */
-  key: string;
+  key: SearchKey;
+  /** Its place in its tally's list, counted from 1, so that 0 can stand for no text. */
+  slot: number;
   uses: number;
   spellings: Spelling[];
 }
@@ -19,56 +18,41 @@ interface Spelling {
   choice: Choice;
 }
 
-/** A choice that is no longer used stays in it, with no uses. */
-interface Tally {
+/** The choices made in one field. One that is no longer used stays in it, with no uses. */
+export interface Tally {
+  choices: Choice[];
   byKey: Map<string, Choice>;
-  /** Folding is slow, so it is done once for each spelling and not for each item. */
+  /** Making a key is slow, so it is done once for each spelling and not for each item. */
   byText: Map<string, Spelling>;
 }
 
-function newTally(): Tally {
-  return { byKey: new Map(), byText: new Map() };
+export function newTally(): Tally {
+  return { choices: [], byKey: new Map(), byText: new Map() };
 }
 
-function addSpelling({ byKey, byText }: Tally, text: string): Spelling {
-  const key = fold(text);
-  const choice = byKey.get(key) ?? { key, uses: 0, spellings: [] };
+function addChoice({ choices, byKey }: Tally, key: SearchKey): Choice {
+  const choice = { key, slot: choices.length + 1, uses: 0, spellings: [] };
+  choices.push(choice);
+  byKey.set(key.spaced, choice);
+  return choice;
+}
+
+function addSpelling(tally: Tally, text: string): Spelling {
+  const key = searchKey(text);
+  const choice = tally.byKey.get(key.spaced) ?? addChoice(tally, key);
   const spelling = { text, uses: 0, choice };
   choice.spellings.push(spelling);
-  byKey.set(key, choice);
-  byText.set(text, spelling);
+  tally.byText.set(text, spelling);
   return spelling;
 }
 
-function count(tally: Tally, text: string | undefined, step: 1 | -1): void {
-  if (text === undefined) return;
+/** Counts one use of a text, or takes one back. Returns the slot of its choice. */
+export function count(tally: Tally, text: string | undefined, step: 1 | -1): number {
+  if (text === undefined) return 0;
   const spelling = tally.byText.get(text) ?? addSpelling(tally, text);
   spelling.uses += step;
   spelling.choice.uses += step;
-}
-
-function countItems(tallies: Record<ChoiceField, Tally>, { items }: Booking, step: 1 | -1): void {
-  for (const { fabric, design, collar, cuff, tailor } of items) {
-    count(tallies.fabric, fabric, step);
-    count(tallies.design, design, step);
-    count(tallies.collar, collar, step);
-    count(tallies.cuff, cuff, step);
-    count(tallies.tailor, tailor, step);
-  }
-}
-
-export function choiceIndex(): LiveIndex<Booking, Record<ChoiceField, Tally>> {
-  return liveIndex<Booking, Record<ChoiceField, Tally>>({
-    create: () => ({
-      fabric: newTally(),
-      design: newTally(),
-      collar: newTally(),
-      cuff: newTally(),
-      tailor: newTally(),
-    }),
-    add: (tallies, booking) => countItems(tallies, booking, 1),
-    remove: (tallies, booking) => countItems(tallies, booking, -1),
-  });
+  return spelling.choice.slot;
 }
 
 export function usualSpelling({ spellings }: Choice): string {

@@ -1,100 +1,79 @@
-import { positionIn } from '../arrays/sorted';
+import { usualSpelling } from './choices';
+import { entriesOf, matchQuery, type Matching } from './matching';
+import { REGISTER, type Register, type RegisterEntry } from './registerIndex';
+import { inNameOrder } from '../arrays/sorted';
 import { activeBookings } from '../bookings/queries';
-import { matchingCustomerIds, searchTerms } from '../customers/search';
-import { liveIndex, type LiveIndex } from '../indexes/liveIndex';
-import type { Booking, BookingItem } from '../schema/records';
 import type { Shop } from '../shop/shop';
-import { fold } from '../values/text';
 
-export interface RegisterEntry {
-  id: string;
-  booking: Booking;
-  item: BookingItem;
-  fabricSlot: number;
-  designSlot: number;
-  customerSlot: number;
-}
-
-/**
- * Each different text and each customer has a numbered slot. A search tests the slots and then only
- * looks entries up by number, which is several times quicker than reading each entry's texts.
- */
-interface Register {
-  /** In the reverse of the order shown, so that new ones are appended. */
-  entries: RegisterEntry[];
-  textSlots: Map<string, number>;
-  foldedTexts: string[];
-  customerSlots: Map<string, number>;
-}
-
-function slotIn(slots: Map<string, number>, key: string): number {
-  return slots.get(key) ?? slots.set(key, slots.size).size - 1;
-}
-
-function textSlot({ textSlots, foldedTexts }: Register, text = ''): number {
-  const slot = slotIn(textSlots, text);
-  foldedTexts[slot] ??= fold(text);
-  return slot;
-}
-
-function positionOf({ entries }: Register, { number }: Booking): number {
-  return positionIn(entries, (entry) => entry.booking.number < number);
-}
-
-function registerIndex(): LiveIndex<Booking, Register> {
-  return liveIndex<Booking, Register>({
-    create: () => ({
-      entries: [],
-      textSlots: new Map(),
-      foldedTexts: [],
-      customerSlots: new Map(),
-    }),
-    add: (register, booking) => {
-      const customerSlot = slotIn(register.customerSlots, booking.customerId);
-      const entries = booking.items.map((item) => ({
-        id: item.id,
-        booking,
-        item,
-        fabricSlot: textSlot(register, item.fabric),
-        designSlot: textSlot(register, item.design),
-        customerSlot,
-      }));
-      register.entries.splice(positionOf(register, booking), 0, ...entries.reverse());
-    },
-    remove: (register, booking) =>
-      register.entries.splice(positionOf(register, booking), booking.items.length),
-  });
-}
-
-/** Every garment ever booked. */
-export const WHOLE_REGISTER = registerIndex();
-/** The screen opens on this one, and so never waits for the whole history. */
-const ACTIVE_REGISTER = registerIndex();
-
-function holding(shop: Shop, register: Register, term: string): (entry: RegisterEntry) => boolean {
-  const texts = register.foldedTexts.map((text) => text.includes(term));
-  const customerIds = matchingCustomerIds(shop, term);
-  const customers = Array.from(register.customerSlots.keys(), (id) => customerIds.has(id));
-  return ({ fabricSlot, designSlot, customerSlot }) =>
-    (texts[fabricSlot] || texts[designSlot] || customers[customerSlot]) === true;
-}
-
-export interface RegisterView {
+export interface RegisterFilter {
   activeOnly: boolean;
   garmentTypeId?: string;
-  query: string;
+  tailor?: string;
 }
 
-/** Newest first. Each word of the query may be in the fabric, the design or the customer. */
-export function searchRegister(
-  shop: Shop,
-  { activeOnly, garmentTypeId, query }: RegisterView,
+export interface RegisterPage {
+  entries: RegisterEntry[];
+  pieces: number;
+}
+
+/** Those of the entries that the chips allow. */
+function allowedBy(
+  register: Register,
+  entries: RegisterEntry[],
+  filter: RegisterFilter,
 ): RegisterEntry[] {
-  const register = activeOnly
-    ? ACTIVE_REGISTER.of(activeBookings(shop.bookings))
-    : WHOLE_REGISTER.of(shop.bookings);
-  let { entries } = register;
-  for (const term of searchTerms(query)) entries = entries.filter(holding(shop, register, term));
-  if (garmentTypeId) entries = entries.filter(({ item }) => item.garmentTypeId === garmentTypeId);
-  return entries.slice().reverse();
+  const { activeOnly, garmentTypeId, tailor } = filter;
+  let allowed = activeOnly ? entries.filter((entry) => entry.active) : entries;
+  if (garmentTypeId !== undefined) {
+    const slot = register.typeSlots.get(garmentTypeId);
+    allowed = allowed.filter((entry) => entry.type === slot);
+  }
+  if (tailor !== undefined) {
+    const slot = register.tallies.tailor.byText.get(tailor)?.choice.slot;
+    allowed = allowed.filter((entry) => entry.tailor === slot);
+  }
+  return allowed;
+}
+
+function ranked(register: Register, filter: RegisterFilter, matching: Matching): RegisterEntry[] {
+  const { wanted, phrase, bitsOf, named } = matching;
+  const numbered = [...named].flatMap(([booking, bits]) =>
+    allowedBy(register, entriesOf(register, booking), filter).filter(
+      (entry) => ((bits | bitsOf(entry)) & wanted) === wanted,
+    ),
+  );
+  const entries = allowedBy(register, register.entries, filter);
+  const together: RegisterEntry[] = [];
+  const apart: RegisterEntry[] = [];
+  for (let position = entries.length - 1; position >= 0; position -= 1) {
+    const entry = entries[position] as RegisterEntry;
+    const bits = bitsOf(entry);
+    if ((bits & wanted) !== wanted || (named.size > 0 && named.has(entry.booking))) continue;
+    (bits & phrase ? together : apart).push(entry);
+  }
+  return numbered.concat(together, apart);
+}
+
+/** Newest first, after any booking that the query numbers and the rows that hold it as a phrase. */
+export function searchRegister(shop: Shop, filter: RegisterFilter, query: string): RegisterPage {
+  const register = REGISTER.of(shop.bookings);
+  const matching = matchQuery(shop, register, query);
+  const entries = matching
+    ? ranked(register, filter, matching)
+    : allowedBy(register, register.entries, filter).slice().reverse();
+  return { entries, pieces: entries.reduce((sum, entry) => sum + entry.item.quantity, 0) };
+}
+
+/** The tailors who have active work, or all who ever had any, in one spelling each. */
+export function tailorsIn(shop: Shop, activeOnly: boolean): string[] {
+  const { choices, byText } = REGISTER.of(shop.bookings).tallies.tailor;
+  const working = new Set(
+    activeBookings(shop.bookings).flatMap(({ items }) =>
+      items.map(({ tailor = '' }) => byText.get(tailor)?.choice),
+    ),
+  );
+  const offered = choices.filter((choice) => (activeOnly ? working.has(choice) : choice.uses > 0));
+  return inNameOrder(offered.map((choice) => ({ name: usualSpelling(choice) }))).map(
+    ({ name }) => name,
+  );
 }

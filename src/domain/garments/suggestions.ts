@@ -1,16 +1,21 @@
-import { choiceIndex, usualSpelling, type Choice, type ChoiceField } from './choices';
-import { rememberEach } from '../arrays/remember';
+import {
+  count,
+  newTally,
+  usualSpelling,
+  type Choice,
+  type ChoiceField,
+  type Tally,
+} from './choices';
+import { REGISTER } from './registerIndex';
 import { bookingsOfCustomer } from '../bookings/ofCustomer';
+import type { Booking } from '../schema/records';
 import type { Shop } from '../shop/shop';
-import { fold } from '../values/text';
+import { searchKey, type SearchKey } from '../values/searchKey';
+import { searchTerms } from '../values/searchTerms';
 
 const MOST_SUGGESTIONS = 8;
-
-/** A blank field offers what is in use now, so the editor opens without reading the whole history. */
-const RECENT_BOOKINGS = 1_000;
-const recentOf = rememberEach((bookings: Shop['bookings']) => bookings.slice(-RECENT_BOOKINGS));
-const RECENT_CHOICES = choiceIndex();
-export const ALL_CHOICES = choiceIndex();
+/** A blank field offers what is in use now, and not a cloth or a tailor of years ago. */
+const RECENT_BOOKINGS = 300;
 
 const COMMON_CHOICES: Record<ChoiceField, string[]> = {
   fabric: [],
@@ -21,7 +26,7 @@ const COMMON_CHOICES: Record<ChoiceField, string[]> = {
 };
 
 /** The top few in one pass, since a shop can have thousands of different designs. */
-function mostUsed(choices: Iterable<Choice>, fits: (key: string) => boolean): Choice[] {
+function mostUsed(choices: Iterable<Choice>, fits: (key: SearchKey) => boolean): Choice[] {
   const top: Choice[] = [];
   let fewest = 0;
   for (const choice of choices) {
@@ -33,6 +38,12 @@ function mostUsed(choices: Iterable<Choice>, fits: (key: string) => boolean): Ch
   return top;
 }
 
+function tallyOf(bookings: readonly Booking[], field: ChoiceField): Tally {
+  const tally = newTally();
+  for (const { items } of bookings) for (const item of items) count(tally, item[field], 1);
+  return tally;
+}
+
 /** This customer's past choices, then the shop's most used, narrowed to what has been typed. */
 export function suggestionsFor(
   shop: Shop,
@@ -40,23 +51,28 @@ export function suggestionsFor(
   customerId: string,
   typed: string,
 ): string[] {
-  const sought = fold(typed);
-  const words = sought.split(' ');
-  const fits = (key: string): boolean =>
-    key !== sought && words.every((word) => key.includes(word));
+  const sought = searchKey(typed).spaced;
+  // In a design's name, # is only punctuation.
+  const terms = searchTerms(typed.replace(/#/g, ' '));
+  const fits = (key: SearchKey): boolean =>
+    terms.every((term) => term.inText(key)) && key.spaced !== sought;
 
-  const byKey = new Map<string, string>();
-  const offer = (text: string | undefined): void => {
-    if (text === undefined || byKey.size === MOST_SUGGESTIONS) return;
-    const key = fold(text);
-    if (fits(key) && !byKey.has(key)) byKey.set(key, text);
-  };
-  for (const { items } of customerId === '' ? [] : bookingsOfCustomer(shop, customerId)) {
-    for (const item of items) offer(item[field]);
+  const theirs = tallyOf(bookingsOfCustomer(shop, customerId).slice(0, RECENT_BOOKINGS), field);
+  const everyones =
+    terms.length === 0
+      ? tallyOf(shop.bookings.slice(-RECENT_BOOKINGS), field)
+      : REGISTER.of(shop.bookings).tallies[field];
+
+  const offers = newTally();
+  for (const text of [
+    ...theirs.choices.map(({ key }) => key.text),
+    ...mostUsed(everyones.choices, fits).map(usualSpelling),
+    ...COMMON_CHOICES[field],
+  ]) {
+    count(offers, text, 1);
   }
-  const tallies =
-    sought === '' ? RECENT_CHOICES.of(recentOf(shop.bookings)) : ALL_CHOICES.of(shop.bookings);
-  mostUsed(tallies[field].byKey.values(), fits).map(usualSpelling).forEach(offer);
-  COMMON_CHOICES[field].forEach(offer);
-  return [...byKey.values()];
+  return offers.choices
+    .filter(({ key }) => fits(key))
+    .slice(0, MOST_SUGGESTIONS)
+    .map(({ key }) => key.text);
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { withPhonesApart } from '../values/phone';
 import { readMeasure, readMoney, type Reading } from '../values/typedNumber';
 
 // Forms hold text. These read it as a number and hand it to the rule that import also uses.
@@ -34,4 +35,11 @@ export function typedMeasure(label: string, rule: z.ZodType<number, number>): Ty
 /** A record's optional field as a form holds it: always text, and blank for no value. */
 export function typedOptional<Value>(rule: z.ZodType<Value>): Typed<Value> {
   return z.string().pipe(rule as z.ZodType<Value, string>);
+}
+
+/** A form with a phone and an alternate, which takes both typed into the first. */
+export function typedWithPhones<Values extends { phone: string; altPhone: string }, Output>(
+  form: z.ZodType<Output, Values>,
+): z.ZodType<Output, Values> {
+  return z.custom<Values>().overwrite(withPhonesApart).pipe(form);
 }

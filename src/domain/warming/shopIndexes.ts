@@ -1,9 +1,9 @@
 import { BOOKINGS_BY_CUSTOMER } from '../bookings/ofCustomer';
 import { BOOKINGS_BY_MONEY_DAY } from '../books/dayBook';
 import { DEBTS } from '../books/dues';
-import { DIRECTORY } from '../customers/search';
-import { WHOLE_REGISTER } from '../garments/register';
-import { ALL_CHOICES } from '../garments/suggestions';
+import { DIRECTORY } from '../customers/directory';
+import { NAME_SOUNDS } from '../customers/similar';
+import { REGISTER } from '../garments/registerIndex';
 import type { LiveIndex } from '../indexes/liveIndex';
 import { ID_INDEXES } from '../shop/lookup';
 import type { Collection, Collections, RecordOf } from '../shop/shop';
@@ -15,15 +15,8 @@ type Indexes = { [Name in Collection]?: readonly LiveIndex<RecordOf[Name], unkno
  * docs/rules/search.md gives what each one saves.
  */
 export const SHOP_INDEXES: Indexes = {
-  customers: [ID_INDEXES.customers, DIRECTORY],
-  bookings: [
-    ID_INDEXES.bookings,
-    BOOKINGS_BY_CUSTOMER,
-    BOOKINGS_BY_MONEY_DAY,
-    DEBTS,
-    ALL_CHOICES,
-    WHOLE_REGISTER,
-  ],
+  customers: [ID_INDEXES.customers, DIRECTORY, NAME_SOUNDS],
+  bookings: [ID_INDEXES.bookings, BOOKINGS_BY_CUSTOMER, BOOKINGS_BY_MONEY_DAY, DEBTS, REGISTER],
 };
 
 /** Short enough that a key pressed during a slice is still drawn in the same frame. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
@@ -8,8 +8,7 @@ import { useField } from '@/components/form/useField';
 import { MenuRow } from '@/components/MenuRow';
 import { Caption } from '@/components/Text';
 import { TextBox } from '@/components/TextBox';
-import { searchCustomers } from '@/domain/customers/search';
-import { afterCustomerQuery } from '@/domain/editor/customerEntry';
+import { afterCustomerQuery, customerOffers } from '@/domain/editor/customerEntry';
 import { groupDigits } from '@/domain/values/format';
 import { joinPresent } from '@/domain/values/text';
 import { useShop } from '@/hooks/useStores';
@@ -18,7 +17,8 @@ import { useEditor } from '../editorContext';
 import { NewCustomerFields } from './NewCustomerFields';
 
 const LABEL = 'Customer name or phone';
-const MOST_MATCHES = 4;
+const NEW_FIELDS = ['name', 'phone', 'altPhone'] as const;
+const SIMILAR = { view: <Caption tone="bronze">Similar name</Caption>, words: 'Similar name' };
 
 /** One field that finds a returning customer, or starts a new one from what was typed. */
 export function CustomerSearch(): ReactElement {
@@ -27,16 +27,14 @@ export function CustomerSearch(): ReactElement {
   const { control } = form;
   const { value: query, error, frameRef, inputRef } = useField({ control, name: 'customerQuery' });
   const adding = useWatch({ control, name: 'addingCustomer', exact: true });
-  const typedSomething = query.trim() !== '';
-  const matches = typedSomething ? searchCustomers(shop, query) : [];
+  const { offers, more } = useMemo(() => customerOffers(shop, query), [shop, query]);
 
   function type(text: string): void {
     const { addingCustomer, newCustomer } = afterCustomerQuery(form.getValues(), text, shop);
     form.setValue('customerQuery', text);
     form.setValue('addingCustomer', addingCustomer);
-    form.setValue('newCustomer.name', newCustomer.name);
-    form.setValue('newCustomer.phone', newCustomer.phone);
-    form.clearErrors(['customerQuery', 'newCustomer.name', 'newCustomer.phone']);
+    for (const field of NEW_FIELDS) form.setValue(`newCustomer.${field}`, newCustomer[field]);
+    form.clearErrors(['customerQuery', 'newCustomer']);
   }
 
   function addNew(): void {
@@ -44,9 +42,25 @@ export function CustomerSearch(): ReactElement {
     form.clearErrors('customerQuery');
   }
 
+  const matches = offers.length > 0 && (
+    <EdgeCard>
+      <Divided>
+        {offers.map(({ customer: { id, name, phone, altPhone }, similar }) => (
+          <MenuRow
+            key={id}
+            title={name}
+            caption={joinPresent([phone, altPhone])}
+            badge={similar ? SIMILAR : undefined}
+            onPress={() => chooseCustomer(id)}
+          />
+        ))}
+      </Divided>
+    </EdgeCard>
+  );
+
   return (
     <>
-      <FieldFrame ref={frameRef} label={LABEL} required error={error}>
+      <FieldFrame ref={frameRef} label={LABEL} required error={error} below={matches}>
         <TextBox
           ref={inputRef}
           label={LABEL}
@@ -57,27 +71,13 @@ export function CustomerSearch(): ReactElement {
           onChangeText={type}
         />
       </FieldFrame>
-      {matches.length > 0 && (
-        <EdgeCard>
-          <Divided>
-            {matches.slice(0, MOST_MATCHES).map(({ id, name, phone, altPhone }) => (
-              <MenuRow
-                key={id}
-                title={name}
-                caption={joinPresent([phone, altPhone])}
-                onPress={() => chooseCustomer(id)}
-              />
-            ))}
-          </Divided>
-        </EdgeCard>
-      )}
-      {matches.length > MOST_MATCHES && (
-        <Caption>{`${groupDigits(matches.length - MOST_MATCHES)} more. Keep typing, or add part of the phone.`}</Caption>
+      {more > 0 && (
+        <Caption>{`${groupDigits(more)} more. Keep typing, or add part of the phone.`}</Caption>
       )}
       {adding ? (
         <NewCustomerFields />
       ) : (
-        typedSomething && (
+        query.trim() !== '' && (
           <Button kind="secondary" icon="add" title="New customer" onPress={addNew} />
         )
       )}

@@ -1,4 +1,5 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { Inset } from '@/components/Card';
 import { TextField } from '@/components/form/TextField';
@@ -12,6 +13,19 @@ import { useEditor } from '../editorContext';
 export const NewCustomerFields = memo(function NewCustomerFields(): ReactElement {
   const shop = useShop();
   const { form, chooseCustomer } = useEditor();
+  // The alternate shows only once the search has filled it, and stays while it is being retyped.
+  const altPhone = useWatch({ control: form.control, name: 'newCustomer.altPhone', exact: true });
+  const [showsAlternate, setShowsAlternate] = useState(false);
+  if (altPhone !== '' && !showsAlternate) setShowsAlternate(true);
+
+  const alreadySavedFor = (phone: string): ReactElement => (
+    <SharedPhoneList
+      customers={customersSharingPhone(shop, '', [phone])}
+      verb="Use"
+      onChoose={({ id }) => chooseCustomer(id)}
+    />
+  );
+
   return (
     <Inset>
       <Text as="strong">New customer</Text>
@@ -22,14 +36,17 @@ export const NewCustomerFields = memo(function NewCustomerFields(): ReactElement
         label="Phone"
         kind="phone"
         required
-        below={(phone) => (
-          <SharedPhoneList
-            customers={customersSharingPhone(shop, '', [phone])}
-            verb="Use"
-            onChoose={({ id }) => chooseCustomer(id)}
-          />
-        )}
+        below={alreadySavedFor}
       />
+      {showsAlternate && (
+        <TextField
+          control={form.control}
+          name="newCustomer.altPhone"
+          label="Alternate phone"
+          kind="phone"
+          below={alreadySavedFor}
+        />
+      )}
     </Inset>
   );
 });

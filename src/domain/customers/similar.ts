@@ -1,0 +1,59 @@
+import { answering, byName, listingOf } from './directory';
+import { soundAlike, soundOf, type Sound } from './sound';
+import { liveIndex } from '../indexes/liveIndex';
+import type { Customer } from '../schema/records';
+import type { Shop } from '../shop/shop';
+import { searchWords } from '../values/searchKey';
+import { searchTerms, type Term } from '../values/searchTerms';
+
+/** A shorter word sounds like too many others. */
+const FEWEST_LETTERS = 3;
+
+interface Bearers {
+  sound: Sound;
+  customers: Set<Customer>;
+}
+
+/** Each different word of the customers' names, with its sound and the customers who bear it. */
+export const NAME_SOUNDS = liveIndex<Customer, Map<string, Bearers>>({
+  create: () => new Map(),
+  add: (byWord, customer) => {
+    for (const word of searchWords(customer.name).split(' ')) {
+      if (!byWord.has(word)) byWord.set(word, { sound: soundOf(word), customers: new Set() });
+      byWord.get(word)?.customers.add(customer);
+    }
+  },
+  remove: (byWord, customer) => {
+    for (const word of searchWords(customer.name).split(' ')) {
+      byWord.get(word)?.customers.delete(customer);
+    }
+  },
+});
+
+/** Customers with a word that sounds like the term and does not simply hold it. */
+function soundingLike(shop: Shop, { word }: Term): Set<Customer> {
+  const found = new Set<Customer>();
+  if (word.length < FEWEST_LETTERS || /\d/.test(word)) return found;
+  const sought = soundOf(word);
+  NAME_SOUNDS.of(shop.customers).forEach(({ sound, customers }, spelling) => {
+    if (!soundAlike(sought, sound) || spelling.includes(word)) return;
+    for (const customer of customers) found.add(customer);
+  });
+  return found;
+}
+
+/** Customers whom `searchCustomers` misses only because a name is spelt another way. */
+export function similarCustomers(shop: Shop, query: string): Customer[] {
+  const tests = searchTerms(query).map((term) => ({
+    exact: answering(term),
+    alike: soundingLike(shop, term),
+  }));
+  return [...new Set(tests.flatMap(({ alike }) => [...alike]))]
+    .map(listingOf)
+    .filter((listing) =>
+      tests.every(({ exact, alike }) => alike.has(listing.customer) || exact(listing)),
+    )
+    .filter((listing) => !tests.every(({ exact }) => exact(listing)))
+    .sort(byName)
+    .map(({ customer }) => customer);
+}
