@@ -17,8 +17,8 @@ import { useMoney, useShop, useToday } from '@/hooks/useStores';
 import { space } from '@/theme/measures';
 import { face } from '@/theme/type';
 
+import { DueCaption } from '../lists/DueCaption';
 import { useRoutes } from '../routes';
-import { DueCaption } from './DueCaption';
 import { standingTone, standingWords } from './StandingFigure';
 
 interface Props {

@@ -17,7 +17,7 @@ import { useIsWhole, useShop, useToday } from '@/hooks/useStores';
 
 import type { RouteProps } from '../routes';
 import { BookingList } from './BookingList';
-import { HistoryOnItsWay } from './HistoryOnItsWay';
+import { HistoryOnItsWay } from '../lists/HistoryOnItsWay';
 import { PushedScreen } from '../shared/PushedScreen';
 
 const FILTERS = BOOKING_FILTERS.map((value) => ({ value, title: FILTER_LABELS[value] }));

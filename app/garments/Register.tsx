@@ -10,7 +10,7 @@ import { useIsWhole, useShop } from '@/hooks/useStores';
 
 import { RegisterChips } from './RegisterChips';
 import { RegisterRow } from './RegisterRow';
-import { HistoryOnItsWay } from '../bookings/HistoryOnItsWay';
+import { HistoryOnItsWay } from '../lists/HistoryOnItsWay';
 import { PushedScreen } from '../shared/PushedScreen';
 
 /** Every garment that has been booked. */

@@ -12,7 +12,7 @@ import { findRecord } from '@/domain/shop/lookup';
 import { joinPresent } from '@/domain/values/text';
 import { useShop, useToday } from '@/hooks/useStores';
 
-import { DueCaption } from '../bookings/DueCaption';
+import { DueCaption } from '../lists/DueCaption';
 import { useRoutes } from '../routes';
 
 export const RegisterRow = memo(function RegisterRow({
