@@ -5,8 +5,8 @@ import { dueDateWarning, trialDateWarning } from './dueDate';
 import { bookingProblems } from './problems';
 import type { BookingValues } from './values';
 import { advanceBooking } from '../flow/moves';
-import { savePayment } from '../money/payments';
-import { paidOn } from '../money/pricing';
+import { heldOn } from '../money/bill';
+import { saveEntry } from '../money/entries';
 import { deleteRecord } from '../shop/deletion';
 
 let small: SmallShop;
@@ -47,7 +47,7 @@ test('saving one form twice makes one booking, one customer and one payment', ()
     amount: '300',
   });
   small.save(form);
-  expect(paidOn(small.save(form))).toBe(30_000);
+  expect(heldOn(small.save(form))).toBe(30_000);
   expect(small.shop.bookings).toHaveLength(1);
   expect(small.shop.customers.map(({ name, phone }) => [name, phone])).toEqual([
     ['Asha Rao', '9000054321'],
@@ -65,7 +65,7 @@ test('a number is never reused', () => {
 test('an editor that was open keeps a payment and a status recorded meanwhile', () => {
   const { id } = small.book();
   const form = { ...small.reopen(id), notes: 'Later', amount: '100' };
-  small.apply(savePayment(id, { id: small.newId(), amount: 30_000 }));
+  small.apply(saveEntry(id, { kind: 'payment', id: small.newId(), amount: 30_000 }));
   small.apply(advanceBooking(id, 'Booked'));
   expect(small.save(form)).toMatchObject({
     status: 'InProgress',
