@@ -48,6 +48,15 @@ export function layoutFaults(page: Page, smallestText: number): Promise<string[]
       return top < -1 || bottom > innerHeight + 1;
     }
 
+    function breaksAWord({ firstChild: text }: Element): boolean {
+      const range = document.createRange();
+      return [...(text?.nodeValue ?? '').matchAll(/\b[a-z]{2,12}\b/gi)].some((word) => {
+        range.setStart(text!, word.index);
+        range.setEnd(text!, word.index + word[0].length);
+        return range.getClientRects().length > 1;
+      });
+    }
+
     const layer = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
     for (const element of layer.querySelectorAll<HTMLElement>(`[dir=auto], ${CONTROLS}`)) {
       const { left, right, width, height } = element.getBoundingClientRect();
@@ -69,6 +78,7 @@ export function layoutFaults(page: Page, smallestText: number): Promise<string[]
       if (textOverflow === 'ellipsis' || webkitLineClamp !== 'none') continue;
       if (element.scrollWidth > element.clientWidth + 1) fault('Cut off');
       if (element.scrollHeight > element.clientHeight + 4) fault('Squashed');
+      if (breaksAWord(element)) fault('Broken inside a word');
     }
     return faults;
   }, smallestText);

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { joinPresent } from '@/domain/values/text';
 import { space } from '@/theme/measures';
@@ -25,18 +25,17 @@ interface Props {
 
 export function MenuRow(props: Props): ReactElement {
   const { title, caption, hint, figure, icon, badge, onPress } = props;
+  const name = joinPresent([joinPresent([title, figure], ' '), caption, badge?.words], ', ');
+  // In a browser a label must hold all of the visible text, so there the title names the row itself.
+  const isNamedByTitle = Platform.OS === 'web' && name === title;
   return (
-    <Tappable
-      label={joinPresent([joinPresent([title, figure], ' '), caption, badge?.words], ', ')}
-      hint={hint}
-      onPress={onPress}
-    >
+    <Tappable label={isNamedByTitle ? undefined : name} hint={hint} onPress={onPress}>
       <Row gap="between" style={styles.row}>
         {icon && <IconTile name={icon} />}
         <Column fill>
           <Text as="strong">{title}</Text>
           {figure === undefined ? (
-            <Caption>{caption ?? hint}</Caption>
+            <Caption aria-hidden={caption === undefined}>{caption ?? hint}</Caption>
           ) : (
             <Text as="amount" tone="bronze">
               {figure}

@@ -6,6 +6,7 @@ import { corner, space } from '@/theme/measures';
 import { palette } from '@/theme/palette';
 
 import { centredColumn } from './layout';
+import { ListCell } from './ListCell';
 import { ListScroller } from './listScroller';
 
 /** FlashList lays out every entry it is given, so it gets more only as the user nears the end. */
@@ -54,6 +55,7 @@ export function RecordList<Entry extends { id: string }>(
     <FlashList
       ref={list}
       renderScrollComponent={ListScroller}
+      CellRendererComponent={ListCell}
       data={shown}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => place(item)}

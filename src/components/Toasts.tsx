@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
   bubble: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'flex-end',
     width: '100%',
