@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, ButtonRow } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { Text } from '@/components/Text';
+import { YesOrNo } from '@/components/YesOrNo';
 import { rebased } from '@/domain/editor/rebase';
 import { bookingValues, savedValues } from '@/domain/editor/values';
 import type { Booking } from '@/domain/schema/records';
@@ -47,10 +47,12 @@ export function EditBookingScreen({ route, navigation }: RouteProps<'EditBooking
         title="Unsaved changes"
         onDismiss={() => navigation.goBack()}
         actions={
-          <ButtonRow>
-            <Button kind="danger" title="Discard" onPress={() => startAgain(saved)} />
-            <Button title="Resume draft" onPress={() => setOpening(open(saved))} />
-          </ButtonRow>
+          <YesOrNo
+            yes="Discard"
+            no="Resume draft"
+            onYes={() => startAgain(saved)}
+            onNo={() => setOpening(open(saved))}
+          />
         }
       >
         <Text tone="softInk">{`An earlier edit of booking ${saved.number} was not saved.`}</Text>
