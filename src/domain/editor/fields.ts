@@ -5,7 +5,7 @@ import { typedMoneyOrNone } from '../money/discount';
 import { money, requiredText } from '../schema/fields';
 import { LIMITS } from '../schema/limits';
 import { bookingItemSchema, bookingSchema, paymentSchema } from '../schema/records';
-import { typedMeasure, typedMeasureOrBlank, typedMoney } from '../schema/typed';
+import { typedMeasure, typedMeasureOrBlank, typedMoney, typedWithPhones } from '../schema/typed';
 import { readMeasure } from '../values/typedNumber';
 
 // How the editor's text becomes values, by the records' own field rules.
@@ -46,11 +46,9 @@ export const itemDetailsSchema = bookingItemSchema
 export const typedAgreedPrice = typedMoney('Agreed price', money('Agreed price'));
 export const typedWork = requiredText('What the work is', LIMITS.name);
 
-export const newCustomerSchema = customerFormSchema.pick({
-  name: true,
-  phone: true,
-  altPhone: true,
-});
+export const newCustomerSchema = typedWithPhones(
+  customerFormSchema.pick({ name: true, phone: true, altPhone: true }),
+);
 
 export const completionSchema = bookingSchema.pick({
   dueDate: true,
