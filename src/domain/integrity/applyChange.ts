@@ -2,6 +2,7 @@ import { checkAgainst, checkRecord, type Checked } from './recordCheck';
 import { isInUse } from './usage';
 import { difference } from '../arrays/difference';
 import { settingsSchema } from '../schema/records';
+import { refuseTooMany } from '../shop/collections';
 import { findRecord, RECORD_NOUNS } from '../shop/lookup';
 import { Refusal } from '../shop/refusal';
 import { COLLECTIONS, type Change, type ChangeContext, type Shop } from '../shop/shop';
@@ -19,6 +20,7 @@ export function applyChange(before: Shop, change: Change, context: ChangeContext
   if (changed.settings) refuseIfUnsound(checkAgainst(settingsSchema, after.settings));
   for (const collection of COLLECTIONS) {
     const { removed, added } = difference<{ id: string }>(before[collection], after[collection]);
+    if (added.length > removed.length) refuseTooMany(collection, after[collection].length);
     const unchanged = new Set(removed);
     for (const record of added) {
       if (!unchanged.has(record)) refuseIfUnsound(checkRecord(after, collection, record));

@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 
+import { Refusal } from './refusal';
 import * as records from '../schema/records';
+import { groupDigits } from '../values/format';
 
 export interface RecordOf {
   customers: records.Customer;
@@ -29,6 +31,8 @@ export interface Reference<Entry> {
 interface CollectionRules<Entry> {
   noun: string;
   title: string;
+  /** No save goes past this many records, and no import does. */
+  most: number;
   schema: z.ZodType<Entry>;
   references: readonly Reference<Entry>[];
 }
@@ -41,18 +45,21 @@ export const COLLECTION_RULES: { [Name in Collection]: CollectionRules<RecordOf[
   customers: {
     noun: 'customer',
     title: 'Customers',
+    most: 100_000,
     schema: records.customerSchema,
     references: [],
   },
   garmentTypes: {
     noun: 'garment type',
     title: 'Garment types',
+    most: 2_000,
     schema: records.garmentTypeSchema,
     references: [],
   },
   stitchingPackages: {
     noun: 'package',
     title: 'Packages',
+    most: 5_000,
     schema: records.stitchingPackageSchema,
     references: [
       {
@@ -65,12 +72,14 @@ export const COLLECTION_RULES: { [Name in Collection]: CollectionRules<RecordOf[
   extraServices: {
     noun: 'service',
     title: 'Services',
+    most: 5_000,
     schema: records.extraServiceSchema,
     references: [],
   },
   bookings: {
     noun: 'booking',
     title: 'Bookings',
+    most: 100_000,
     schema: records.bookingSchema,
     references: [
       {
@@ -98,6 +107,7 @@ export const COLLECTION_RULES: { [Name in Collection]: CollectionRules<RecordOf[
   measurementSets: {
     noun: 'measurement set',
     title: 'Measurement sets',
+    most: 300_000,
     schema: records.measurementSetSchema,
     references: [
       {
@@ -113,10 +123,17 @@ export const COLLECTION_RULES: { [Name in Collection]: CollectionRules<RecordOf[
       },
     ],
   },
-  products: { noun: 'product', title: 'Products', schema: records.productSchema, references: [] },
+  products: {
+    noun: 'product',
+    title: 'Products',
+    most: 20_000,
+    schema: records.productSchema,
+    references: [],
+  },
   stockEntries: {
     noun: 'stock entry',
     title: 'Stock entries',
+    most: 300_000,
     schema: records.stockEntrySchema,
     references: [
       {
@@ -144,4 +161,9 @@ export function referencesBetween<From extends Collection>(
   to: Collection,
 ): Reference<RecordOf[From]>[] {
   return COLLECTION_RULES[from].references.filter((reference) => reference.to === to);
+}
+
+export function refuseTooMany(collection: Collection, count: number): void {
+  const { title, most } = COLLECTION_RULES[collection];
+  if (count > most) throw new Refusal(`${title}: a shop can have at most ${groupDigits(most)}`);
 }
