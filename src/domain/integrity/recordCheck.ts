@@ -1,7 +1,6 @@
 import type { z } from 'zod';
 
-import { totalOf } from '../money/pricing';
-import type { Booking } from '../schema/records';
+import { bookingProblem } from '../money/soundness';
 import { COLLECTION_RULES } from '../shop/collections';
 import { findRecord } from '../shop/lookup';
 import type { Collection, Collections, RecordOf } from '../shop/shop';
@@ -9,22 +8,6 @@ import { entryQuantityProblem } from '../stock/replay';
 
 // What makes one record sound. Import and every save ask the same questions, so whatever is saved
 // can be exported and imported again.
-
-function bookingProblem(booking: Booking): string | undefined {
-  const { items, services, payments, priceSnapshot } = booking;
-  if ([...items, ...services, ...payments].some((part) => part.bookingId !== booking.id)) {
-    return 'An item, service or payment belongs to another booking';
-  }
-  if (booking.statusHistory.at(-1)?.status !== booking.status) {
-    return 'Its status is not the last one in its history';
-  }
-  const sums = totalOf(items, services);
-  const agrees =
-    sums.items === priceSnapshot.items &&
-    sums.services === priceSnapshot.services &&
-    sums.total === priceSnapshot.total;
-  return agrees ? undefined : 'Its saved total does not match its items and services';
-}
 
 const FURTHER_CHECKS: { [Name in Collection]?: (record: RecordOf[Name]) => string | undefined } = {
   bookings: bookingProblem,

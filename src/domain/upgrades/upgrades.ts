@@ -1,3 +1,4 @@
+import { bookingToFormat2 } from './bookings';
 import { garmentTypeToFormat2 } from './garmentTypes';
 import type { Collection, RecordOf } from '../shop/collections';
 import type { Collections } from '../shop/shop';
@@ -20,7 +21,7 @@ interface Upgrade {
 const UPGRADES: readonly Upgrade[] = [
   {
     adds: ['measurementSets'],
-    records: { garmentTypes: garmentTypeToFormat2 },
+    records: { garmentTypes: garmentTypeToFormat2, bookings: bookingToFormat2 },
   },
 ];
 
