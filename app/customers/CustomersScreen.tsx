@@ -3,12 +3,14 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { FilterChips } from '@/components/FilterChips';
+import { Column } from '@/components/layout';
 import { RecordList } from '@/components/RecordList';
 import { Scroller } from '@/components/Scroller';
 import { SearchBox } from '@/components/SearchBox';
-import { Caption } from '@/components/Text';
+import { Caption, Label } from '@/components/Text';
 import { debtorsOf, type DuesPart } from '@/domain/books/dues';
 import { searchCustomers } from '@/domain/customers/search';
+import { similarCustomers } from '@/domain/customers/similar';
 import { countOf } from '@/domain/values/format';
 import { useIsWhole, useShop } from '@/hooks/useStores';
 
@@ -48,9 +50,10 @@ export function CustomersScreen({ route, navigation }: RouteProps<'Customers'>):
   const isWhole = useIsWhole();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>(OPENING_FILTERS[route.params?.owing ?? 'none']);
+  const similar = useMemo(() => similarCustomers(shop, query), [shop, query]);
   const found = useMemo(
-    () => (filter === 'everyone' ? searchCustomers(shop, query) : undefined),
-    [shop, query, filter],
+    () => (filter === 'everyone' ? searchCustomers(shop, query).concat(similar) : undefined),
+    [shop, query, filter, similar],
   );
   const debtors = useMemo(
     () => (filter !== 'everyone' && isWhole ? debtorsOf(shop, filter, query) : undefined),
@@ -85,7 +88,12 @@ export function CustomersScreen({ route, navigation }: RouteProps<'Customers'>):
         <RecordList
           entries={found}
           view={query}
-          renderRow={(customer) => <CustomerRow customer={customer} />}
+          renderRow={(customer) => (
+            <Column gap="close">
+              {customer === similar[0] && <Label>Similar names</Label>}
+              <CustomerRow customer={customer} />
+            </Column>
+          )}
           empty={shop.customers.length === 0 ? NO_CUSTOMERS : NOT_FOUND}
         />
       )}
