@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
+import { Chip, ChipStrip } from '@/components/Chip';
 import { DateField } from '@/components/form/DateField';
 import { TextField } from '@/components/form/TextField';
-import { Row } from '@/components/layout';
 import { Warning } from '@/components/Notice';
 import { dueDateChoices, dueDateWarning, trialDateWarning } from '@/domain/editor/dueDate';
 
@@ -18,17 +17,17 @@ export const CompletionCard = memo(function CompletionCard(): ReactElement {
     return (
       <>
         <Warning message={dueDateWarning(dates)} />
-        <Row wrap>
+        <ChipStrip>
           {dueDateChoices(dates.today).map(({ label, day }) => (
             <Chip key={label} title={label} selected={day === chosen} onPress={() => choose(day)} />
           ))}
-        </Row>
+        </ChipStrip>
       </>
     );
   }
 
   return (
-    <Card title="Expected completion">
+    <Card title="Completion and notes">
       <DateField control={control} name="dueDate" label="Due date" required below={underDueDate} />
       <DateField control={control} name="dueTime" label="Due time" mode="time" />
       <DateField
@@ -38,6 +37,7 @@ export const CompletionCard = memo(function CompletionCard(): ReactElement {
         below={(trialDate) => <Warning message={trialDateWarning(trialDate, dates)} />}
       />
       <TextField control={control} name="completionNotes" label="Completion notes" kind="notes" />
+      <TextField control={control} name="notes" label="Order notes" kind="notes" />
     </Card>
   );
 });

@@ -92,10 +92,12 @@ export function ItemCard({
           <SuggestingField position={position} field="fabric" label="Fabric" />
           <SuggestingField position={position} field="design" label="Design" />
           <Customisations position={position} onGoToServices={onGoToServices} />
-          <ButtonRow>
-            {onDuplicate && <Button kind="secondary" title="Duplicate" onPress={onDuplicate} />}
-            {onRemove && !given && <Button kind="danger" title="Remove" onPress={onRemove} />}
-          </ButtonRow>
+          {(onDuplicate || onRemove) && (
+            <ButtonRow>
+              {onDuplicate && <Button kind="secondary" title="Duplicate" onPress={onDuplicate} />}
+              {onRemove && !given && <Button kind="danger" title="Remove" onPress={onRemove} />}
+            </ButtonRow>
+          )}
         </>
       )}
     </Card>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
+import { Button, ButtonRow } from '@/components/Button';
 import { Warning } from '@/components/Notice';
 import { LIMITS } from '@/domain/schema/limits';
 
@@ -18,13 +18,15 @@ export function Items({
   const { items } = lines;
   const removal = lines.lastRemoval('items');
   const isFull = items.length >= LIMITS.items;
+  // A lone item has no Remove, so its Duplicate shares a row with Add item.
+  const isLone = items.length === 1;
   const cards = items.map(({ id }, position) => (
     <ItemCard
       key={id}
       id={id}
       position={position}
-      onDuplicate={isFull ? undefined : () => lines.duplicateItem(position)}
-      onRemove={items.length === 1 ? undefined : () => lines.removeItem(position)}
+      onDuplicate={isFull || isLone ? undefined : () => lines.duplicateItem(position)}
+      onRemove={isLone ? undefined : () => lines.removeItem(position)}
       onGoToServices={onGoToServices}
     />
   ));
@@ -38,7 +40,12 @@ export function Items({
       {isFull ? (
         <Warning message={`A booking can have at most ${LIMITS.items} items`} />
       ) : (
-        <Button kind="outlined" icon="add" title="Add item" onPress={lines.addItem} />
+        <ButtonRow>
+          {isLone && (
+            <Button kind="secondary" title="Duplicate" onPress={() => lines.duplicateItem(0)} />
+          )}
+          <Button kind="outlined" icon="add" title="Add item" onPress={lines.addItem} />
+        </ButtonRow>
       )}
     </>
   );
