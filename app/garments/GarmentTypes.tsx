@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { RecordList } from '@/components/RecordList';
-import { fitsGarment } from '@/domain/editor/lines';
 import { piecesInWork, saveGarmentType } from '@/domain/garments/types';
+import { packagesForType } from '@/domain/garments/typesPackages';
+import { fieldsInUse } from '@/domain/measurements/fields';
 import type { GarmentType } from '@/domain/schema/records';
 import { countOf } from '@/domain/values/format';
+import { joinPresent } from '@/domain/values/text';
 import { useMoney, useShop } from '@/hooks/useStores';
 
 import { GarmentTypeDialog } from './GarmentTypeDialog';
@@ -14,18 +16,25 @@ import { ActiveEntryRow } from '../shared/ActiveEntryRow';
 import { PushedScreen } from '../shared/PushedScreen';
 import { useEditing } from '../shared/useEditing';
 
+const MOST_NAMED = 3;
+
 export function GarmentTypes({ tabs }: { tabs: ReactElement }): ReactElement {
   const shop = useShop();
   const money = useMoney();
   const editing = useEditing<GarmentType>();
   const pieces = piecesInWork(shop);
 
-  function packagesFor({ id }: GarmentType): string {
-    const offers = shop.stitchingPackages.filter((offer) => fitsGarment(offer, id));
-    const names = offers.map(
-      ({ name, price, active }) => `${name} ${money(price)}${active ? '' : ' (inactive)'}`,
-    );
-    return names.join(', ') || 'No packages yet';
+  function describe({ id, measurementFields }: GarmentType): string {
+    const offers = packagesForType(shop, id);
+    const named = offers
+      .slice(0, MOST_NAMED)
+      .map(({ name, price, active }) => `${name} ${money(price)}${active ? '' : ' (inactive)'}`);
+    const more = offers.length - named.length;
+    const measured = fieldsInUse(measurementFields).length;
+    return joinPresent([
+      joinPresent([...named, more > 0 && `${more} more`], ', ') || 'No packages yet',
+      measured > 0 && countOf(measured, 'measurement'),
+    ]);
   }
 
   return (
@@ -41,8 +50,8 @@ export function GarmentTypes({ tabs }: { tabs: ReactElement }): ReactElement {
           <ActiveEntryRow
             entry={type}
             figure={`${countOf(pieces.get(type.id) ?? 0, 'piece')} in active work`}
-            caption={packagesFor(type)}
-            setActive={(active) => saveGarmentType({ ...type, active })}
+            caption={describe(type)}
+            setActive={(active) => saveGarmentType(type, { active })}
             onEdit={() => editing.edit(type)}
           />
         )}
