@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { saveEntry, type EntryInput } from '@/domain/money/entries';
-import { SmallShop } from 'testing/smallShop';
+import { SmallShop, TODAY } from 'testing/smallShop';
 
 import { expect, test, type App } from './app';
 
@@ -168,4 +168,50 @@ test('taps on one spot delete nothing, and the last booking opens no question', 
   await app.tap('Delete booking 1', 'Delete');
   await app.sees('Booking 1 deleted', 'No bookings yet.');
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('deleting a customer says that measurements go too, and that a draft uses them', async ({
+  app,
+}) => {
+  const { shop, asha, shirt, newId } = new SmallShop();
+  const figures = [{ key: 1, label: 'Length', value: 30 }];
+  await app.import({
+    ...shop,
+    measurementSets: [
+      {
+        id: newId(),
+        customerId: asha,
+        garmentTypeId: shirt,
+        sequence: 1,
+        takenOn: TODAY,
+        unit: 'in',
+        figures,
+      },
+    ],
+  });
+  await app.tap(
+    'Customers',
+    /^Asha Rao/,
+    'New booking',
+    'Shirt',
+    'Back',
+    'Keep as draft',
+    'Delete',
+  );
+  await app.sees(/All their measurements go too\. .*draft/);
+  await app.tap('Delete');
+  await app.sees('Add your first customer');
+});
+
+test("Home lists today's first trials, and opens the rest", async ({ app }) => {
+  const small = new SmallShop();
+  for (let count = 0; count < 4; count += 1) small.book({ trialDate: TODAY });
+  small.book({ trialDate: '2027-03-11' });
+  await app.import(small.shop);
+  await expect(app.button(/^Trial today/)).toHaveCount(3);
+  await app.tap('Trial today · Asha Rao, #2 · Shirt × 2');
+  await app.sees('Booking 2');
+  await app.tap('Back', 'See all trials today, 4 bookings');
+  await app.offers(/^Booking 4,/);
+  await app.lacks(/^Booking 5,/);
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Customer } from '@/domain/schema/records';
 import { deleteRecord } from '@/domain/shop/deletion';
 import { isolated, joinPresent } from '@/domain/values/text';
+import { useDraftWarning } from '@/hooks/useDraftWarning';
 import { useShop } from '@/hooks/useStores';
 
 import { ConfirmChange } from '../shared/ConfirmChange';
@@ -20,6 +21,7 @@ export function DeleteCustomer({
   onClose,
 }: Props): ReactElement {
   const isMeasured = useShop().measurementSets.some(({ customerId }) => customerId === id);
+  const draftWarning = useDraftWarning('customers', id);
   return (
     <ConfirmChange
       title="Delete this customer?"
@@ -27,6 +29,7 @@ export function DeleteCustomer({
         [
           `${isolated(name)} has no bookings. Their phones and notes will be removed for good.`,
           isMeasured && 'All their measurements go too.',
+          draftWarning,
         ],
         ' ',
       )}
