@@ -133,11 +133,13 @@ test('check 9: customer delete', async ({ app }) => {
   await app.sees(
     'Cannot delete this customer yet',
     /only deleting them all frees the customer/,
-    'Deleting it also removes 1 payment received at shop (₹300).',
+    /takes ₹300 received at shop out of the day book/,
   );
   await app.tap('Cancel booking 1', 'Keep ₹300, cancel');
   await app.sees('Cannot delete this customer yet');
   await app.tap('Delete booking 1', 'Delete');
+  await app.sees('No bookings yet.');
+  await app.tap('Delete');
   await app.sees('Delete this customer?');
   await app.tap('Delete');
   await app.sees('Add your first customer');
