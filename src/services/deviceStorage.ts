@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
@@ -22,6 +23,7 @@ export function deviceStorage(): DeviceStorage {
   const markerFile = new File(Paths.document, 'store-in-use');
   return {
     store,
+    digest: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     marker: {
       isSet: () => markerFile.exists,
       set: () => {

@@ -21,6 +21,11 @@ function claim(onWait: () => void): Promise<void> {
   });
 }
 
+async function digest(text: string): Promise<string> {
+  const hash = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text));
+  return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
 /** IndexedDB, because AsyncStorage in a browser is localStorage, which is full at 5 MB. */
 export function deviceStorage(): DeviceStorage {
   const database = createStore(NAME, 'records');
@@ -36,6 +41,11 @@ export function deviceStorage(): DeviceStorage {
       isSet: () => localStorage.getItem(NAME) !== null,
       set: () => localStorage.setItem(NAME, 'in use'),
     },
-    claim,
+    digest,
+    claim: async (onWait) => {
+      await claim(onWait);
+      // Otherwise a browser may clear the site's storage when space runs low. It is free to refuse.
+      navigator.storage.persist().catch(() => undefined);
+    },
   };
 }

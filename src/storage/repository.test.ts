@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { saveBooking } from '@/domain/editor/save';
-import { savePayment } from '@/domain/money/payments';
+import { saveEntry } from '@/domain/money/entries';
 import { generateShop } from 'testing/generateShop';
 import { androidStore, bytesOn, copyOfDisk, Run } from 'testing/phoneStores';
 import { SmallShop, TODAY } from 'testing/smallShop';
@@ -42,7 +42,7 @@ test('the frozen version 1 store opens whole, with its draft', async () => {
     exportedAt: backup.exportedAt,
     ...shop.getState().shop,
   }).toMatchObject({ ...backup, measurementSets: [] });
-  expect(draft.getState().draft).toMatchObject({
+  expect(draft.getState().drafts[0]?.values).toMatchObject({
     notes: 'Half typed',
     items: [{ fabric: 'Grey twill' }],
   });
@@ -70,7 +70,7 @@ test('in a large shop on Android every value can be read, and a save writes unde
 
   for (const change of [
     saveBooking(booking),
-    savePayment(small.shop.bookings[700]!.id, { id: small.newId(), amount: 1 }),
+    saveEntry(small.shop.bookings[700]!.id, { kind: 'payment', id: small.newId(), amount: 1 }),
   ]) {
     const write = jest.spyOn(device.store, 'write').mockClear();
     await repository.save(small.apply(change));

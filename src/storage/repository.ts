@@ -7,6 +7,7 @@ import { decodeDrafts, encodeDrafts } from './drafts';
 import { SaveFailure, UnusableStore } from './errors';
 import type { StoragePlace } from './keyValueStore';
 import { createNotes, isNoteKey, type DeviceNotes } from './notes';
+import { createProblemLog, type ProblemLog } from './problemLog';
 import { readShop, type Stored } from './readShop';
 import { draftKeyOf, encodeRoot, pageKeysOf, ROOT_KEY, VERSION_KEY, type Root } from './root';
 import { createSafetyCopy, type SafetyCopy } from './safetyCopy';
@@ -28,6 +29,7 @@ export interface Repository {
   readDrafts: () => Promise<unknown[]>;
   writeDrafts: (drafts: readonly unknown[]) => Promise<void>;
   notes: DeviceNotes;
+  log: ProblemLog;
   safetyCopy?: SafetyCopy;
 }
 
@@ -142,6 +144,7 @@ export function createRepository(
       return drafts.length === 0 ? store.remove([key]) : store.write(key, encodeDrafts(drafts));
     },
     notes: createNotes(store),
+    log: createProblemLog(createNotes(store), now),
     safetyCopy,
   };
 }

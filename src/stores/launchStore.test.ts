@@ -96,7 +96,7 @@ test('a save does not wait for the safety copy', async () => {
 
 test('erase leaves no record, draft or cached file, in the store or the safety copy', async () => {
   const { small, device, safetyStore, stores } = await usedAndroid();
-  stores.draft.keep(small.form({ notes: 'Secret' }));
+  stores.draft.keep({ values: small.form({ notes: 'Secret' }) });
   await settle();
   const everything = () => [...device.store.values.values(), ...safetyStore.values.values()].join();
   expect(everything()).toMatch(/Secret.*Secret.*Secret/s);

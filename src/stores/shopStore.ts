@@ -18,6 +18,7 @@ export interface ShopState {
 
 export interface ShopStore extends StoreApi<ShopState> {
   load: () => Promise<void>;
+  whenWhole: () => Promise<Shop>;
   /**
    * The one path of every change: check it, save it, and only then show it. `onSaved` runs in the
    * same moment as the showing, so a form that it closes is not first redrawn with the new records.
@@ -47,6 +48,7 @@ export function createShopStore(
   return {
     ...store,
     load: () => enqueue(async () => show(await repository.load())),
+    whenWhole: async () => store.getState().shop,
     apply: (change, onSaved) =>
       enqueue(async () => {
         const moment = now();

@@ -1,4 +1,5 @@
 import { bookingToFormat2 } from './bookings';
+import { draftToFormat2 } from './drafts';
 import { garmentTypeToFormat2 } from './garmentTypes';
 import type { Collection, RecordOf } from '../shop/collections';
 import type { Collections } from '../shop/shop';
@@ -22,6 +23,7 @@ const UPGRADES: readonly Upgrade[] = [
   {
     adds: ['measurementSets'],
     records: { garmentTypes: garmentTypeToFormat2, bookings: bookingToFormat2 },
+    draft: draftToFormat2,
   },
 ];
 
