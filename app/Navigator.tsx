@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { useFollowToday, useWarmIndexes } from '@/hooks/useBackgroundWork';
+import { useHistory } from '@/hooks/useHistory';
 import { useStores } from '@/hooks/useStores';
 import { navigationTheme } from '@/theme/libraryThemes';
 
@@ -35,6 +36,7 @@ const KEEP_PAGE_TITLE = { enabled: false };
 /** `getComponent` leaves each screen's code unrun until the screen is first opened. */
 export function Navigator(): ReactElement {
   const { shop } = useStores();
+  useHistory();
   useFollowToday();
   useWarmIndexes();
   return (

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import type { KeyValueStore, StoragePlace } from '@/storage/keyValueStore';
 import { memoryMarker, memoryStore } from '@/storage/memoryStore';
 import { createAppStores, type AppStores } from '@/stores/appStores';
@@ -13,6 +15,8 @@ export const noProgress = async (): Promise<void> => undefined;
 export function settle(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve));
 }
+
+export const digest = async (text: string) => createHash('sha256').update(text).digest('hex');
 
 // Shared, so that no two launches in one test make the same id.
 const { uuid } = seededRandom(99);
@@ -30,7 +34,7 @@ export class TestDevice<
     place: Partial<StoragePlace> = {},
   ) {
     super();
-    this.place = { store, marker: memoryMarker(), ...place };
+    this.place = { store, marker: memoryMarker(), digest, ...place };
   }
 
   services(): Services {
@@ -47,6 +51,8 @@ export class TestDevice<
   async launch(): Promise<AppStores> {
     const stores = createAppStores(this.services());
     await stores.start();
+    // Damage in history shows in the launch's phase.
+    await stores.shop.whenWhole().catch(() => undefined);
     await settle();
     return stores;
   }

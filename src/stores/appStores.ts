@@ -1,5 +1,5 @@
 import { shareText, type TextFile } from '@/domain/files/files';
-import { bestEffort } from '@/storage/bestEffort';
+import type { ProblemLog } from '@/storage/problemLog';
 import { createRepository } from '@/storage/repository';
 
 import { createDraftStore, type DraftStore } from './draftStore';
@@ -14,6 +14,7 @@ export interface AppStores extends Pick<Services, 'newId' | 'dial' | 'outlets'> 
   shop: ShopStore;
   draft: DraftStore;
   wholeShop: WholeShop;
+  log: ProblemLog;
   shareFile: (file: TextFile) => Promise<void>;
   start: () => Promise<void>;
 }
@@ -31,7 +32,7 @@ export function createAppStores(services: Services): AppStores {
   async function start(): Promise<void> {
     await launch.open();
     // The app that an export was shared with may still have been reading it, so it waited until now.
-    await bestEffort(files.clearCache);
+    await repository.log.attempt('Could not clear shared files', files.clearCache);
   }
 
   return {
@@ -39,6 +40,7 @@ export function createAppStores(services: Services): AppStores {
     shop,
     draft,
     wholeShop,
+    log: repository.log,
     newId,
     dial,
     outlets,
