@@ -6,6 +6,7 @@ import { Caption } from '@/components/Text';
 import { customerFormSchema, customerValues, saveCustomer } from '@/domain/customers/form';
 import { customersSharingPhone } from '@/domain/customers/search';
 import type { Customer } from '@/domain/schema/records';
+import { typedWithPhones } from '@/domain/schema/typed';
 import { findRecord } from '@/domain/shop/lookup';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSaveForm } from '@/hooks/useSaveForm';
@@ -16,6 +17,8 @@ import type { RouteProps } from '../routes';
 import { SharedPhoneDialog } from './SharedPhone';
 import { FormScreen } from '../shared/FormScreen';
 
+const SCHEMA = typedWithPhones(customerFormSchema);
+
 export function CustomerEditorScreen({
   route,
   navigation,
@@ -23,15 +26,13 @@ export function CustomerEditorScreen({
   const shop = useShop();
   const isNew = route.params === undefined;
   const id = useRecordId(route.params);
-  const form = useZodForm(customerFormSchema, () =>
-    customerValues(id, findRecord(shop, 'customers', id)),
-  );
+  const form = useZodForm(SCHEMA, () => customerValues(id, findRecord(shop, 'customers', id)));
   const { control } = form;
   const guard = useLeaveGuard(form.formState.isDirty);
   const [sharingPhone, setSharingPhone] = useState<Customer[]>([]);
 
   const saving = useSaveForm(form, {
-    schema: customerFormSchema,
+    schema: SCHEMA,
     change: saveCustomer,
     confirmation: 'Customer saved',
     mayProceed: ({ phone, altPhone = '' }) => {

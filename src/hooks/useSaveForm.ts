@@ -43,9 +43,14 @@ function editedFields<Values extends FieldValues, Output>(
   output: Output,
 ): Partial<Output> {
   const first: FieldValues = form.formState.defaultValues ?? {};
+  const parsed = output as FieldValues;
   const edited = Object.entries(form.getValues())
-    .filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(first[name]))
-    .map(([name]) => [name, (output as FieldValues)[name]]);
+    // The schema can fill a blank field from another: a second phone becomes the alternate.
+    .filter(
+      ([name, value]) =>
+        JSON.stringify(value) !== JSON.stringify(first[name]) || (value === '' && parsed[name]),
+    )
+    .map(([name]) => [name, parsed[name]]);
   return Object.fromEntries(edited);
 }
 
