@@ -16,6 +16,7 @@ import { ContactCard } from './ContactCard';
 import { DeleteCustomer } from './DeleteCustomer';
 import { MadeCard } from './MadeCard';
 import { BookingList } from '../bookings/BookingList';
+import { MeasurementsCard } from '../measurements/MeasurementsCard';
 import type { RouteProps } from '../routes';
 import { DeletedScreen, PushedScreen } from '../shared/PushedScreen';
 
@@ -55,6 +56,7 @@ export function CustomerScreen({ route, navigation }: RouteProps<'Customer'>): R
           <Column gap="between">
             <ContactCard customer={customer} />
             <AccountCard account={account} />
+            <MeasurementsCard customer={customer} />
             <MadeCard customerId={id} />
             <Heading>Booking history</Heading>
           </Column>

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Card, Divided } from '@/components/Card';
 import { BillLine } from '@/components/Figure';
 import { garmentsMadeFor } from '@/domain/garments/made';
+import { describeStyle } from '@/domain/garments/madeStyle';
 import { countOf } from '@/domain/values/format';
-import { joinPresent } from '@/domain/values/text';
 import { useShop } from '@/hooks/useStores';
 
 export function MadeCard({ customerId }: { customerId: string }): ReactElement | null {
@@ -13,16 +13,11 @@ export function MadeCard({ customerId }: { customerId: string }): ReactElement |
   return (
     <Card title="Made for this customer">
       <Divided>
-        {made.map(({ name, pieces, latest: { garmentTypeId, fabric, design, collar, cuff } }) => {
-          const last = joinPresent([
-            fabric,
-            design,
-            collar && `${collar} collar`,
-            cuff && `${cuff} cuff`,
-          ]);
+        {made.map(({ name, pieces, latest }) => {
+          const last = describeStyle(latest);
           return (
             <BillLine
-              key={garmentTypeId}
+              key={latest.garmentTypeId}
               name={name}
               detail={last && `Last: ${last}`}
               amount={countOf(pieces, 'piece')}
