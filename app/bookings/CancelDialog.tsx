@@ -43,7 +43,7 @@ export function CancelDialog({ booking, onDone, onClose }: Props): ReactElement 
 
   function whatIsKept(typed: string): ReactElement {
     const kept = standingWith({ ...booking, status: 'Cancelled' }, 'return', typed)?.amount ?? held;
-    return <Caption>{`The shop keeps ${money(Math.max(kept, 0))} of ${money(held)}.`}</Caption>;
+    return <Caption>{`The shop keeps ${money(kept)} of ${money(held)}.`}</Caption>;
   }
 
   if (held === 0) {

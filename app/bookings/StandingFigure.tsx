@@ -9,9 +9,7 @@ export function standingWords(
   { kind, amount }: Standing,
   money: (paise: number) => string,
 ): string {
-  return kind === 'kept' && amount === 0
-    ? 'Nothing due'
-    : `${STANDING_LABELS[kind]} ${money(amount)}`;
+  return `${STANDING_LABELS[kind]} ${money(amount)}`;
 }
 
 export function standingTone({ kind, amount }: Standing): Tone {
@@ -26,22 +24,15 @@ export function excessNotice(
 ): string | false {
   return (
     standing?.kind === 'excess' &&
-    `That is ${money(standing.amount)} more than the total. You can still save.`
+    `That is ${money(standing.amount)} more than is due. You can still save.`
   );
 }
 
-export function StandingFigure({
-  standing,
-  stacked,
-}: {
-  standing: Standing;
-  stacked?: 'right';
-}): ReactElement {
+export function StandingFigure({ standing }: { standing: Standing }): ReactElement {
   const money = useMoney();
   return (
     <Figure
       large
-      stacked={stacked}
       label={STANDING_LABELS[standing.kind]}
       value={money(standing.amount)}
       tone={standingTone(standing)}

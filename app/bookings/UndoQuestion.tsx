@@ -17,10 +17,10 @@ import { useMoney, useShop, useStores } from '@/hooks/useStores';
 import { sumInWords } from './sumInWords';
 
 // A toast's Undo can be tapped after its screen has gone, so the question belongs to no screen.
-const useAsked = create<{ bookingId?: string }>(() => ({}));
+const useAsked = create<{ asked?: Booking }>(() => ({}));
 
 function close(): void {
-  useAsked.setState({ bookingId: undefined });
+  useAsked.setState({ asked: undefined });
 }
 
 function confirmationFor({ number, status, lastMove }: Booking): string {
@@ -35,21 +35,22 @@ export function useUndo(bookingId: string): ToastAction {
   function run(): void {
     const booking = findRecord(shop.getState().shop, 'bookings', bookingId);
     if (!booking) return;
-    if (moneyOfLastMove(booking)) useAsked.setState({ bookingId });
+    if (moneyOfLastMove(booking)) useAsked.setState({ asked: booking });
     else apply(undoLastMove(bookingId, booking.status), confirmationFor(booking));
   }
   return { title: 'Undo', run };
 }
 
-function Question({ bookingId }: { bookingId: string }): ReactElement | null {
+function Question({ asked }: { asked: Booking }): ReactElement | null {
   const money = useMoney();
   const apply = useApply();
-  const booking = findRecord(useShop(), 'bookings', bookingId);
-  const moved = booking && moneyOfLastMove(booking);
+  const booking = findRecord(useShop(), 'bookings', asked.id);
+  // The question is about one move, and must never come up by itself for a later one.
+  const moved = booking && booking.lastMove === asked.lastMove && moneyOfLastMove(booking);
   if (!moved) return null;
 
   const undo = (itsMoney: 'stays' | 'goes') => (): void =>
-    apply(undoLastMove(bookingId, booking.status, itsMoney), confirmationFor(booking), close);
+    apply(undoLastMove(asked.id, booking.status, itsMoney), confirmationFor(booking), close);
 
   return (
     <Dialog
@@ -82,6 +83,6 @@ function Question({ bookingId }: { bookingId: string }): ReactElement | null {
 
 /** Mounted once, beside the screens. */
 export function UndoQuestion(): ReactElement | null {
-  const { bookingId } = useAsked();
-  return bookingId ? <Question bookingId={bookingId} /> : null;
+  const { asked } = useAsked();
+  return asked ? <Question asked={asked} /> : null;
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { Button, ButtonRow } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
@@ -56,7 +56,13 @@ export function HandOverDialog({ id, onClose }: Props): ReactElement | null {
   const undo = useUndo(id);
   const booking = findRecord(useShop(), 'bookings', id);
   const [detour, setDetour] = useState<'amount' | 'pieces'>();
-  if (!booking || !isActive(booking.status)) return null;
+
+  // A slow write that began before this opened can end the booking under it.
+  const hasEnded = !booking || !isActive(booking.status);
+  useEffect(() => {
+    if (hasEnded) onClose();
+  }, [hasEnded, onClose]);
+  if (hasEnded) return null;
 
   const confirmation = `Booking ${booking.number} collected`;
   const steps = { booking, onSaved: onClose, onClose: () => setDetour(undefined) };

@@ -37,16 +37,16 @@ test('a cancelled booking keeps its payment and owes nothing until the cancel is
 });
 
 test.each([
-  [30_000, 0],
-  [10_000, 20_000],
-])('cancelling with %i returned keeps %i, and undo can take the return back', (amount, kept) => {
+  [30_000, { kind: 'balance', amount: 0 }],
+  [10_000, { kind: 'kept', amount: 20_000 }],
+])('cancelling with %i returned leaves %j, and undo can take it back', (amount, standing) => {
   const small = new SmallShop();
   const { id } = small.book({ amount: '300' });
   const cancel = cancelBooking(id, 'Booked', { amount, method: 'UPI' });
   small.apply(cancel);
   small.apply(cancel);
   expect(small.booking(id).returns).toMatchObject([{ amount, method: 'UPI' }]);
-  expect(standingOf(small.booking(id))).toEqual({ kind: 'kept', amount: kept });
+  expect(standingOf(small.booking(id))).toEqual(standing);
   small.apply(undoLastMove(id, 'Cancelled', 'goes'));
   expect(figuresOf(small.booking(id))).toMatchObject({ returned: 0, standing: { amount: 56_000 } });
 });

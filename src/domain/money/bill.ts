@@ -1,3 +1,4 @@
+import { lineAmount } from './pricing';
 import type { Booking, Status } from '../schema/records';
 import { requireRecord } from '../shop/lookup';
 import type { Collections } from '../shop/shop';
@@ -59,7 +60,9 @@ export function sumOf(amounts: Amounts = []): number {
 }
 
 function standingFrom(status: Status, charged: number, held: number): Standing {
-  if (status === 'Cancelled') return { kind: 'kept', amount: held };
+  if (status === 'Cancelled') {
+    return held > 0 ? { kind: 'kept', amount: held } : { kind: 'balance', amount: 0 };
+  }
   return held > charged
     ? { kind: 'excess', amount: held - charged }
     : { kind: 'balance', amount: charged - held };
@@ -98,7 +101,7 @@ export function heldOn({ payments, returns }: Dealings): number {
 }
 
 export function billFrom(work: readonly PricedWork[], dealings: Dealings): Bill {
-  const lines = work.map((line) => ({ ...line, amount: line.quantity * line.price }));
+  const lines = work.map((line) => ({ ...line, amount: lineAmount(line.quantity, line.price) }));
   return { lines, ...figuresFrom(sumOf(lines), dealings) };
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { figuresOf, type Standing } from './bill';
+import { standingOf, type Standing } from './bill';
 import { updateBooking } from '../bookings/update';
 import * as field from '../schema/fields';
 import type { Booking } from '../schema/records';
@@ -29,7 +29,7 @@ export function discountProblem(
 export function standingWithDiscount(booking: Booking, typed: string): Standing | undefined {
   const discount = discountFormSchema.shape.discount.safeParse(typed).data;
   if (discount === undefined || discount > booking.priceSnapshot.total) return undefined;
-  return figuresOf({ ...booking, discount }).standing;
+  return standingOf({ ...booking, discount });
 }
 
 /** Sets the booking's whole discount. 0 removes it. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { amountOf, figuresFrom, heldOn, standingOf, type Standing } from './bill';
+import { amountOf, heldOn, standingOf, type Standing } from './bill';
 import { withoutEntry, type EntryKind, type MoneyEntry } from './entries';
 import * as field from '../schema/fields';
 import { paymentSchema, type Booking } from '../schema/records';
@@ -39,8 +39,7 @@ export function standingWith(
   if (amount === undefined) return undefined;
   const others = withoutEntry(booking, kind, correctedId);
   const list = kind === 'payment' ? 'payments' : 'returns';
-  const dealings = { ...others, [list]: [...(others[list] ?? []), { amount }] };
-  return figuresFrom(booking.priceSnapshot.total, dealings).standing;
+  return standingOf({ ...others, [list]: [...(others[list] ?? []), { amount }] });
 }
 
 export interface LikelyAmount {

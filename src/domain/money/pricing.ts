@@ -1,17 +1,13 @@
-import { figuresFrom, standingOf, type Standing } from './bill';
-import type { Booking, BookingItem, BookingService } from '../schema/records';
-
-export type ItemPrice = Pick<BookingItem, 'quantity' | 'packagePrice'>;
-export type ServicePrice = Pick<BookingService, 'quantity' | 'price'>;
+import type { Booking } from '../schema/records';
 
 export function lineAmount(quantity: number, price: number): number {
   return quantity * price;
 }
 
-/** The one place where a booking is totalled: for the live estimate, for Save and for import. */
+/** The totals that are stored with a booking's lines, and that import checks them against. */
 export function totalOf(
-  itemLines: readonly ItemPrice[],
-  serviceLines: readonly ServicePrice[],
+  itemLines: Booking['items'],
+  serviceLines: Booking['services'],
 ): Booking['priceSnapshot'] {
   const items = itemLines.reduce(
     (sum, line) => sum + lineAmount(line.quantity, line.packagePrice),
@@ -26,15 +22,4 @@ export function totalOf(
 
 export function paidOn({ payments }: Pick<Booking, 'payments'>): number {
   return payments.reduce((sum, payment) => sum + payment.amount, 0);
-}
-
-export function balanceOf(booking: Booking): number {
-  return booking.priceSnapshot.total - paidOn(booking);
-}
-
-export { standingOf, type Standing };
-
-export function standingFrom(total: number, paid: number, cancelled: boolean): Standing {
-  const status = cancelled ? 'Cancelled' : 'Booked';
-  return figuresFrom(total, { status, payments: [{ amount: paid }] }).standing;
 }
