@@ -3,6 +3,7 @@ import type { Shop } from '@/domain/shop/shop';
 import type { App } from './app';
 import { tourBusyShop, tourEmptyShop } from './tours/basics';
 import { tourBooks } from './tours/books';
+import { tourEditorParts } from './tours/editor';
 import { tourMoney } from './tours/money';
 import { tourPapers } from './tours/papers';
 
@@ -19,6 +20,7 @@ export interface Tour {
 export const TOURS: Tour[] = [
   { name: 'a fresh install', visit: tourEmptyShop, freshInstall: true },
   { name: 'the counter', visit: tourBusyShop },
+  { name: 'the editor', visit: tourEditorParts },
   { name: 'money', visit: tourMoney },
   { name: 'the books', visit: tourBooks },
   { name: 'papers', visit: tourPapers },
