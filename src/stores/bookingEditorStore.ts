@@ -84,7 +84,11 @@ export function createBookingEditorStore(
     const current = form.getValues();
     const json = JSON.stringify(current);
     const hasChanges = resumed || json !== asOpened;
-    store.setState({ estimate: estimateOf(current, shop.getState().shop), hasChanges });
+    const before = store.getState().estimate;
+    const estimate = estimateOf(current, shop.getState().shop);
+    store.setState({ estimate, hasChanges });
+    // Any line can take the total below the discount, and the message names both.
+    if (estimate.discountProblem !== before.discountProblem) void form.trigger('discount');
     // The form changes its values in place, so the draft takes a copy.
     if (hasChanges) draft.keep({ values: JSON.parse(json), opened });
     else draft.drop(values.id);

@@ -44,7 +44,13 @@ export const itemDetailsSchema = bookingItemSchema
   });
 
 export const typedAgreedPrice = typedMoney('Agreed price', money('Agreed price'));
-export const typedWork = requiredText('What the work is', LIMITS.name);
+export const oneOffSchema = z.object({
+  work: z
+    .string()
+    .trim()
+    .min(1, 'Say what the work is')
+    .pipe(requiredText('The work', LIMITS.name)),
+});
 
 export const newCustomerSchema = typedWithPhones(
   customerFormSchema.pick({ name: true, phone: true, altPhone: true }),

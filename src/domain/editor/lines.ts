@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { typedAgreedPrice, typedQuantity, typedWork } from './fields';
+import { typedAgreedPrice, typedQuantity } from './fields';
 import { packageObstacle } from './offers';
 import { isOneOff } from './oneOff';
 import type { ItemValues, ServiceValues } from './values';
@@ -81,10 +81,7 @@ function chosenOffer(
   if (!garment.active && saved?.garmentTypeId !== garment.id) {
     return { field: 'garmentTypeId', problem: `${garment.name} is inactive. Choose another type` };
   }
-  if (isOneOff(line)) {
-    const work = typedWork.safeParse(line.work);
-    return work.success ? { name: work.data, price: 0 } : problemAt('work', work.error);
-  }
+  if (isOneOff(line)) return { name: line.work.trim(), price: 0 };
   const offer = findRecord(shop, 'stitchingPackages', line.packageId);
   if (!offer) return { field: 'packageId', problem: 'Choose a package' };
   const problems = {

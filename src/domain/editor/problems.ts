@@ -7,10 +7,12 @@ import {
   itemDetailsSchema,
   newCustomerSchema,
   oldBookSchema,
+  oneOffSchema,
   paymentPartSchema,
   typedAdvance,
 } from './fields';
 import type { LineReading } from './lines';
+import { isOneOff } from './oneOff';
 import { bookingInEdit, type BookingValues } from './values';
 import { LIMITS } from '../schema/limits';
 import { findRecord } from '../shop/lookup';
@@ -62,6 +64,7 @@ export function bookingProblems(values: BookingValues, shop: Shop, today: Day): 
     ...customerProblems(values, shop),
     ...values.items.flatMap((line, position) => [
       ...lineProblems(lines.items[line.id], 'items', position),
+      ...(isOneOff(line) ? fieldProblems(oneOffSchema, line, 'items', position) : []),
       ...fieldProblems(itemDetailsSchema, line, 'items', position),
     ]),
     ...values.services.flatMap((line, position) =>
