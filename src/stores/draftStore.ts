@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { draftSchema, isSpent, type Draft } from '@/domain/editor/drafts';
 import type { Shop } from '@/domain/shop/shop';
-import { bestEffort } from '@/storage/bestEffort';
 import type { Repository } from '@/storage/repository';
 
 import type { Enqueue } from './queue';
@@ -30,7 +29,9 @@ export function createDraftStore(repository: Repository, enqueue: Enqueue): Draf
     writeIsQueued = true;
     void enqueue(() => {
       writeIsQueued = false;
-      return bestEffort(() => repository.writeDrafts(all()));
+      return repository.log.attempt('Could not store the drafts', () =>
+        repository.writeDrafts(all()),
+      );
     });
   }
 
@@ -45,14 +46,15 @@ export function createDraftStore(repository: Repository, enqueue: Enqueue): Draf
 
   return {
     ...store,
-    load: (shop) =>
-      bestEffort(async () => {
+    load: async (shop) => {
+      await repository.log.attempt('Could not read the drafts', async () => {
         const stored = await repository.readDrafts();
         store.setState({
           drafts: stored.flatMap((each) => draftSchema.safeParse(each).data ?? []),
         });
         dropSpent({ shop, isWhole: false });
-      }),
+      });
+    },
     find,
     keep: (draft) => {
       if (!draft) return dropWhere(() => true);
