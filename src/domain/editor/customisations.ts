@@ -1,14 +1,9 @@
 import type { ItemValues } from './values';
+import { withNoun } from '../garments/madeStyle';
 import type { GarmentType } from '../schema/records';
 import { formatMeasure } from '../values/format';
 import { joinPresent } from '../values/text';
 import { readMeasure } from '../values/typedNumber';
-
-/** "Mandarin" and "Mandarin collar" both read "Mandarin collar". */
-function withNoun(typed: string, noun: string): string {
-  const text = typed.trim();
-  return text === '' || text.toLowerCase().includes(noun) ? text : `${text} ${noun}`;
-}
 
 function metres(typed: string): string {
   const reading = readMeasure(typed);

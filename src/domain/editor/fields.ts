@@ -35,6 +35,7 @@ export const itemDetailsSchema = bookingItemSchema
     sleeveAlteration: true,
     fabricMetres: true,
     tailor: true,
+    wearer: true,
     itemNotes: true,
   })
   .extend({

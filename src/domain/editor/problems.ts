@@ -14,6 +14,7 @@ import {
 import type { LineReading } from './lines';
 import { isOneOff } from './oneOff';
 import { bookingInEdit, type BookingValues } from './values';
+import { figuresProblem } from '../measurements/itemFigures';
 import { LIMITS } from '../schema/limits';
 import { findRecord } from '../shop/lookup';
 import type { Shop } from '../shop/shop';
@@ -35,8 +36,8 @@ function lineProblems(reading: LineReading | undefined, ...under: PropertyKey[])
     : [];
 }
 
-function problemIf(message: string | false | undefined, field: string): FormProblem[] {
-  return message ? [{ path: [field], message }] : [];
+function problemIf(message: string | false | undefined, ...path: PropertyKey[]): FormProblem[] {
+  return message ? [{ path, message }] : [];
 }
 
 function customerProblems(values: BookingValues, shop: Shop): FormProblem[] {
@@ -66,6 +67,7 @@ export function bookingProblems(values: BookingValues, shop: Shop, today: Day): 
       ...lineProblems(lines.items[line.id], 'items', position),
       ...(isOneOff(line) ? fieldProblems(oneOffSchema, line, 'items', position) : []),
       ...fieldProblems(itemDetailsSchema, line, 'items', position),
+      ...problemIf(figuresProblem(line, values, shop), 'items', position, 'wearer'),
     ]),
     ...values.services.flatMap((line, position) =>
       lineProblems(lines.services[line.id], 'services', position),

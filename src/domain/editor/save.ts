@@ -15,6 +15,7 @@ import type { BookingValues } from './values';
 import { withRecord } from '../arrays/edit';
 import { saveCustomer } from '../customers/form';
 import { movedTo } from '../flow/moves';
+import { freezeMeasurements } from '../measurements/freeze';
 import { withEntry } from '../money/entries';
 import { totalOf } from '../money/pricing';
 import type { Booking, BookingItem, BookingService } from '../schema/records';
@@ -118,8 +119,10 @@ export function saveBooking(typed: BookingValues, opened?: BookingValues): Chang
     const [problem] = bookingProblems(values, shop, context.today);
     if (problem) throw new Refusal(problem.message, problem.path.join('.'));
 
-    const booking = bookingFrom(values, saved, shop, context);
+    const unmeasured = bookingFrom(values, saved, shop, context);
+    const { booking, changed } = freezeMeasurements(unmeasured, values, shop, context);
     return {
+      ...changed,
       ...customerNeededBy(values)(shop, context),
       ...packageNeededBy(values, shop),
       ...(!saved && { settings: { ...shop.settings, nextBookingNumber: booking.number + 1 } }),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { usualDueDate } from './dueDate';
 import { isOneOff } from './oneOff';
+import { typedSheetSchema } from '../measurements/typedSheets';
 import type { Booking, BookingItem, BookingService } from '../schema/records';
 import { findRecord } from '../shop/lookup';
 import type { ChangeContext, Shop } from '../shop/shop';
@@ -36,6 +37,7 @@ const itemValuesSchema = z.object({
   sleeveAlteration: text,
   fabricMetres: text,
   tailor: text,
+  wearer: text,
   itemNotes: text,
 });
 
@@ -54,6 +56,8 @@ export const bookingValuesSchema = z.object({
   addingCustomer: flag,
   newCustomer: z.object({ name: text, phone: text, altPhone: text }),
   items: z.array(itemValuesSchema),
+  /** Measurements typed for the items. Those that are only brought in are not held here. */
+  sheets: z.array(typedSheetSchema).catch(() => []),
   services: z.array(serviceValuesSchema),
   dueDate: text,
   dueTime: text,
