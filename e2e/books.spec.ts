@@ -129,8 +129,8 @@ test('the day book turns by quick taps, jumps to a day, and opens one from its m
   await app.type({ 'Go to day': '2027-01-31' });
   await app.tap('Month', 'Next month', 'Next month');
   await app.sees('March 2027', 'Cash ₹1,100', 'Net ₹1,300');
-  await app.tap('Wed, 10 Mar 2027, Cash ₹800 · UPI ₹200, Net ₹1,000');
-  await app.offers('Previous day', /^Booking 2, सुनीता, ₹800, Cash/);
+  await app.tap('Wed, 10 Mar 2027, Cash ₹800 · UPI ₹200, ₹1,000');
+  await app.offers('Previous day', /^Booking 2, सुनीता, ₹800, .*, Cash$/);
 });
 
 test('a month exports as CSV', async ({ app, page }) => {

@@ -35,20 +35,20 @@ export const EntryRow = memo(function EntryRow({ row, onCorrect }: Props): React
     <Row style={styles.row}>
       <Tappable
         label={joinPresent(
-          [`Booking ${booking.number}`, customer, amount, method, when, entry.note],
+          [`Booking ${booking.number}`, customer, amount, when, entry.note, method],
           ', ',
         )}
         onPress={() => routes.push('Booking', { id: booking.id })}
         style={styles.opener}
       >
         <Column style={styles.lines}>
+          <Caption tone="ink">{joinPresent([`#${booking.number}`, customer])}</Caption>
           <Row wrap style={styles.amount}>
             <Text as="amount" tone={isReturn ? 'amber' : 'ink'}>
               {amount}
             </Text>
             <Caption>{when}</Caption>
           </Row>
-          <Caption tone="ink">{joinPresent([`#${booking.number}`, customer])}</Caption>
           {entry.note !== undefined && <Caption>{entry.note}</Caption>}
         </Column>
       </Tappable>

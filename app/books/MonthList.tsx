@@ -24,7 +24,7 @@ function DayRow({ book, onPress }: { book: DayBook; onPress: () => void }): Reac
           ({ method, amount }) => amount !== 0 && `${methodLabel(method)} ${money(amount)}`,
         ),
       )}
-      badge={{ view: <Text as="amount">{net}</Text>, words: `Net ${net}` }}
+      badge={{ view: <Text as="amount">{net}</Text>, words: net }}
       onPress={onPress}
     />
   );

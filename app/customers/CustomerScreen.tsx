@@ -43,7 +43,6 @@ export function CustomerScreen({ route, navigation }: RouteProps<'Customer'>): R
             <Button kind="outlined" title="Record payment" onPress={() => setDialog('payment')} />
           )}
           <Button
-            icon="add"
             title="New booking"
             onPress={() => navigation.navigate('NewBooking', { customerId: id })}
           />

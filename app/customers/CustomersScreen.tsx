@@ -1,20 +1,16 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { FilterChips } from '@/components/FilterChips';
-import { Column } from '@/components/layout';
-import { RecordList } from '@/components/RecordList';
 import { Scroller } from '@/components/Scroller';
 import { SearchBox } from '@/components/SearchBox';
-import { Caption, Label } from '@/components/Text';
+import { Caption } from '@/components/Text';
 import { debtorsOf, type DuesPart } from '@/domain/books/dues';
 import { searchCustomers } from '@/domain/customers/search';
-import { similarCustomers } from '@/domain/customers/similar';
 import { countOf } from '@/domain/values/format';
 import { useIsWhole, useShop } from '@/hooks/useStores';
 
-import { CustomerRow } from './CustomerRow';
+import { CustomerList } from './CustomerList';
 import { DuesList } from './DuesList';
 import type { RouteProps } from '../routes';
 import { PushedScreen } from '../shared/PushedScreen';
@@ -29,20 +25,10 @@ const FILTERS = [
 
 const OPENING_FILTERS = { none: 'everyone', all: 'outstanding', handedOver: 'handedOver' } as const;
 
-const NOT_FOUND = (
-  <EmptyState
-    icon="search"
-    title="No customers found"
-    line="Try part of the name, or the last digits of the phone."
-  />
-);
-
-const NO_CUSTOMERS = (
-  <EmptyState
-    icon="customers"
-    title="Add your first customer"
-    line="Add one here, or while you take a booking."
-  />
+const ADDING_UP = (
+  <Scroller>
+    <Caption>Adding up what is owed…</Caption>
+  </Scroller>
 );
 
 export function CustomersScreen({ route, navigation }: RouteProps<'Customers'>): ReactElement {
@@ -50,21 +36,23 @@ export function CustomersScreen({ route, navigation }: RouteProps<'Customers'>):
   const isWhole = useIsWhole();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>(OPENING_FILTERS[route.params?.owing ?? 'none']);
-  const similar = useMemo(() => similarCustomers(shop, query), [shop, query]);
-  const found = useMemo(
-    () => (filter === 'everyone' ? searchCustomers(shop, query).concat(similar) : undefined),
-    [shop, query, filter, similar],
-  );
-  const debtors = useMemo(
-    () => (filter !== 'everyone' && isWhole ? debtorsOf(shop, filter, query) : undefined),
-    [shop, query, filter, isWhole],
-  );
-  const listed = found ?? debtors;
+  const { count, list } = useMemo(() => {
+    if (filter === 'everyone') {
+      const matches = searchCustomers(shop, query);
+      return { count: matches.length, list: <CustomerList matches={matches} query={query} /> };
+    }
+    if (!isWhole) return { list: ADDING_UP };
+    const debtors = debtorsOf(shop, filter, query);
+    return {
+      count: debtors.length,
+      list: <DuesList debtors={debtors} part={filter} query={query} />,
+    };
+  }, [shop, isWhole, query, filter]);
 
   return (
     <PushedScreen
       title="Customers"
-      subtitle={listed ? countOf(listed.length, 'customer') : '…'}
+      subtitle={count === undefined ? '…' : countOf(count, 'customer')}
       controls={
         <>
           <SearchBox
@@ -84,27 +72,7 @@ export function CustomersScreen({ route, navigation }: RouteProps<'Customers'>):
         />
       }
     >
-      {found && (
-        <RecordList
-          entries={found}
-          view={query}
-          renderRow={(customer) => (
-            <Column gap="close">
-              {customer === similar[0] && <Label>Similar names</Label>}
-              <CustomerRow customer={customer} />
-            </Column>
-          )}
-          empty={shop.customers.length === 0 ? NO_CUSTOMERS : NOT_FOUND}
-        />
-      )}
-      {debtors && filter !== 'everyone' && (
-        <DuesList debtors={debtors} part={filter} query={query} notFound={NOT_FOUND} />
-      )}
-      {!listed && (
-        <Scroller>
-          <Caption>Adding up what is owed…</Caption>
-        </Scroller>
-      )}
+      {list}
     </PushedScreen>
   );
 }

@@ -15,6 +15,7 @@ import { joinPresent } from '@/domain/values/text';
 import { useMoney, useShop } from '@/hooks/useStores';
 
 import { OwedFigures } from './AccountCard';
+import { NO_CUSTOMER_FOUND } from './CustomerList';
 import { useRoutes } from '../routes';
 
 const DueRow = memo(function DueRow({ id, amount }: Debtor): ReactElement {
@@ -28,11 +29,10 @@ const DueRow = memo(function DueRow({ id, amount }: Debtor): ReactElement {
     { label: OWED_LABELS.inHand, sum: account.inHand },
     { label: STANDING_LABELS.excess, sum: account.excess },
   ].flatMap(({ label, sum }) => (sum > 0 ? `${label} ${money(sum)}` : []));
-  const outstanding = `${OWED_LABELS.outstanding} ${money(account.outstanding)}`;
 
   return (
     <OpenerCard
-      label={joinPresent([name, phone, outstanding, ...details], ', ')}
+      label={joinPresent([name, money(amount), phone, ...details], ', ')}
       onPress={() => routes.push('Customer', { id })}
       beside={
         <Chip
@@ -77,8 +77,6 @@ interface Props {
   debtors: readonly Debtor[];
   part: DuesPart;
   query: string;
-  /** Shown when a search finds no one. */
-  notFound: ReactElement;
 }
 
 const NO_DEBTORS = (
@@ -90,7 +88,7 @@ const NO_DEBTORS = (
 );
 
 /** Those who owe, under the shop's total, which makes way for the results of a search. */
-export function DuesList({ debtors, part, query, notFound }: Props): ReactElement {
+export function DuesList({ debtors, part, query }: Props): ReactElement {
   const isSearching = query.trim() !== '';
   return (
     <RecordList
@@ -98,7 +96,7 @@ export function DuesList({ debtors, part, query, notFound }: Props): ReactElemen
       view={`${part} ${query}`}
       renderRow={(debtor) => <DueRow {...debtor} />}
       header={isSearching ? undefined : <TotalCard part={part} />}
-      empty={isSearching ? notFound : NO_DEBTORS}
+      empty={isSearching ? NO_CUSTOMER_FOUND : NO_DEBTORS}
     />
   );
 }

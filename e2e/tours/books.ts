@@ -14,7 +14,7 @@ export async function tourBooks(app: App, stop: Stop): Promise<void> {
   await app.tap('Owing');
   await stop('dues');
   await app
-    .button(/, Outstanding /)
+    .button(/, On (clothes|work) /)
     .first()
     .click();
   await stop('customer-account');
