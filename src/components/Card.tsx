@@ -67,7 +67,7 @@ interface OpenerProps {
 export function OpenerCard({ label, onPress, beside, below, children }: OpenerProps): ReactElement {
   return (
     <EdgeCard>
-      <Row>
+      <Row wrap style={styles.withBeside}>
         <Tappable label={label} onPress={onPress} style={styles.opener}>
           <View style={styles.lines}>{children}</View>
         </Tappable>
@@ -77,6 +77,9 @@ export function OpenerCard({ label, onPress, beside, below, children }: OpenerPr
     </EdgeCard>
   );
 }
+
+/** Any narrower, and the control beside it goes onto a line of its own. */
+const NARROWEST_OPENER = 170;
 
 const styles = StyleSheet.create({
   card: {
@@ -94,8 +97,9 @@ const styles = StyleSheet.create({
     borderRadius: corner.button,
     backgroundColor: palette.inset,
   },
-  opener: { flex: 1, minWidth: 0 },
+  withBeside: { rowGap: 0, justifyContent: 'flex-end' },
+  opener: { flexGrow: 1, flexBasis: NARROWEST_OPENER, minWidth: 0 },
   lines: { padding: space.gutter, gap: space.tight },
-  beside: { paddingRight: space.gutter },
+  beside: { paddingRight: space.gutter, paddingVertical: space.close },
   below: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
 });
