@@ -39,7 +39,7 @@ function Answers({ booking, control, save }: AnswersProps): ReactElement {
     save();
   };
   return (
-    <Row style={SIDE_BY_SIDE}>
+    <Row wrap style={SIDE_BY_SIDE}>
       <Button title={`${money(shortfall)} discount`} onPress={saveWith('discount')} />
       <Button title={`${money(shortfall)} still due`} onPress={saveWith('due')} />
     </Row>

@@ -19,7 +19,3 @@ export function totalOf(
   );
   return { items, services, total: items + services };
 }
-
-export function paidOn({ payments }: Pick<Booking, 'payments'>): number {
-  return payments.reduce((sum, payment) => sum + payment.amount, 0);
-}
