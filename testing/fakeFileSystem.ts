@@ -5,11 +5,23 @@ export const disk = {
   files: new Map<string, string>(),
   /** Called before each step that changes the disk. It may throw, as a kill or a full disk. */
   beforeStep: (): void => undefined,
+  freeBytes: 2 ** 33,
+  /** What the folder picker gives. Undefined is a cancel. */
+  pickedFolder: undefined as string | undefined,
+  /** The folders outside the app that it may use. */
+  grants: new Set<string>(),
   reset(): void {
+    disk.freeBytes = 2 ** 33;
+    disk.pickedFolder = undefined;
+    disk.grants.clear();
     disk.files.clear();
     disk.beforeStep = () => undefined;
   },
 };
+
+function isForbidden(uri: string): boolean {
+  return uri.startsWith('content:') && ![...disk.grants].some((folder) => uri.startsWith(folder));
+}
 
 class Entry {
   uri: string;
@@ -25,7 +37,7 @@ class Entry {
 
 export class File extends Entry {
   get exists(): boolean {
-    return disk.files.has(this.uri);
+    return disk.files.has(this.uri) && !isForbidden(this.uri);
   }
 
   get size(): number {
@@ -47,7 +59,8 @@ export class File extends Entry {
     this.put('');
   }
 
-  write(text: string, { append = false } = {}): void {
+  write(content: string | Uint8Array, { append = false } = {}): void {
+    const text = typeof content === 'string' ? content : Buffer.from(content).toString();
     const kept = append ? this.content() : '';
     this.put(kept + text.slice(0, text.length / 2));
     this.put(kept + text);
@@ -76,6 +89,11 @@ export class File extends Entry {
     disk.files.delete(this.uri);
   }
 
+  async copy(target: File): Promise<void> {
+    if (target.exists) throw new Error(`Already there: ${target.uri}`);
+    target.put(this.content());
+  }
+
   async move(target: File, { overwrite = false } = {}): Promise<void> {
     if (target.exists && !overwrite) throw new Error(`Already there: ${target.uri}`);
     if (target.exists) target.delete();
@@ -86,8 +104,26 @@ export class File extends Entry {
 }
 
 export class Directory extends Entry {
+  static async pickDirectoryAsync(): Promise<Directory> {
+    if (!disk.pickedFolder)
+      throw Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' });
+    disk.grants.add(disk.pickedFolder);
+    return new Directory(disk.pickedFolder);
+  }
+
   get exists(): boolean {
-    return this.list().length > 0;
+    return disk.grants.has(this.uri) || this.list().some((file) => file.exists);
+  }
+
+  /** A name that is taken gets a number, as Android gives it. */
+  createFile(name: string): File {
+    if (!this.exists) throw new Error('file could not be created');
+    let file = new File(this, name);
+    for (let number = 1; file.exists; number += 1) {
+      file = new File(this, name.replace('.json', ` (${number}).json`));
+    }
+    file.create();
+    return file;
   }
 
   create(): void {}
@@ -106,6 +142,9 @@ export class Directory extends Entry {
 export const FileMode = { ReadOnly: 'r' };
 
 export const Paths = {
+  get availableDiskSpace(): number {
+    return disk.freeBytes;
+  },
   document: new Directory('file:///documents'),
   cache: new Directory('file:///cache'),
 };

@@ -1,4 +1,4 @@
-import type { Files, PickedFile } from '@/domain/files/files';
+import type { Files, Folders, PickedFile } from '@/domain/files/files';
 
 export function pickedFile(bytes: Uint8Array): PickedFile {
   return {
@@ -12,16 +12,18 @@ export class FileDevice {
   /** What was shared last, and what the next import picks. */
   file: string | undefined;
   cacheClears = 0;
+  /** Set before a launch, for a phone that can write to folders. */
+  folders: Folders | undefined;
 
   files(): Files {
     return {
       pick: async (read) =>
         this.file === undefined ? undefined : read(pickedFile(Buffer.from(this.file))),
-      share: async (_name, write) => {
+      share: async (_name, _mediaType, write) => {
         this.file = '';
         await write((text) => (this.file += text));
-        return Buffer.byteLength(this.file);
       },
+      folders: this.folders,
       clearCache: () => void (this.cacheClears += 1),
     };
   }

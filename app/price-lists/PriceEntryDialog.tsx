@@ -14,6 +14,8 @@ import {
 } from '@/domain/prices/priceLists';
 import { deleteRecord } from '@/domain/shop/deletion';
 import { hasNamesake } from '@/domain/values/namesake';
+import { joinPresent } from '@/domain/values/text';
+import { useDraftWarning } from '@/hooks/useDraftWarning';
 import { useRecordId, useShop } from '@/hooks/useStores';
 
 import { ANY_GARMENT, LIST_WORDS } from './words';
@@ -33,6 +35,7 @@ export function PriceEntryDialog({ list, saved, garmentTypeId, ...handlers }: Pr
   const id = useRecordId(saved);
   const words = LIST_WORDS[list];
   const inUse = saved !== undefined && isInUse(shop, list, id);
+  const draftWarning = useDraftWarning(list, id);
   const known = saved ?? { garmentTypeId };
   const garments = shop.garmentTypes
     .filter((type) => type.active || type.id === known.garmentTypeId)
@@ -52,7 +55,7 @@ export function PriceEntryDialog({ list, saved, garmentTypeId, ...handlers }: Pr
           ? {
               ...words.deletion,
               change: deleteRecord(list, id),
-              message: `No booking uses ${saved.name}.`,
+              message: joinPresent([`No booking uses ${saved.name}.`, draftWarning], ' '),
             }
           : undefined
       }

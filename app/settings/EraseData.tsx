@@ -7,8 +7,10 @@ import { Text } from '@/components/Text';
 import { TextBox } from '@/components/TextBox';
 import { confirmsErase } from '@/domain/settings/form';
 import { confirmDone } from '@/hooks/notify';
+import { useBackupState } from '@/hooks/useBackupState';
 import { useLongTask } from '@/hooks/useLongTask';
 import { useStores } from '@/hooks/useStores';
+import { whileWriting } from '@/hooks/useWrite';
 
 const WORDS = { title: 'Erasing', failure: 'Could not erase. Nothing was changed.' };
 
@@ -20,7 +22,7 @@ function EraseForm({ onClose }: { onClose: () => void }): ReactElement {
 
   function erase(): void {
     run(WORDS, async () => {
-      await wholeShop.erase();
+      await whileWriting(() => wholeShop.erase());
       confirmDone('All data erased');
       onClose();
     });
@@ -52,6 +54,7 @@ function EraseForm({ onClose }: { onClose: () => void }): ReactElement {
 
 export function EraseData({ title }: { title: string }): ReactElement {
   const [asking, setAsking] = useState(false);
+  const hasFolder = useBackupState().history?.folder !== undefined;
   const close = (): void => setAsking(false);
   return (
     <>
@@ -62,6 +65,11 @@ export function EraseData({ title }: { title: string }): ReactElement {
             Every booking, customer, price and product on this phone is removed for good. Only an
             exported file can bring them back.
           </Text>
+          {hasFolder && (
+            <Text tone="softInk">
+              Daily backups stop. The files already in their folder stay there.
+            </Text>
+          )}
           <EraseForm onClose={close} />
         </Dialog>
       )}

@@ -1,45 +1,48 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { Warning } from '@/components/Notice';
 import { Caption } from '@/components/Text';
-import { isTooLargeToImport } from '@/domain/backup/format';
-import { LIMITS } from '@/domain/schema/limits';
 import { useLongTask } from '@/hooks/useLongTask';
 import { useStores } from '@/hooks/useStores';
+import type { FolderBackups } from '@/stores/folderBackups';
 
+import { EXPORTING, FILE_WAS_MADE, savedIn, WRITING_TO_FOLDER } from './backupWords';
 import { TaskStatus } from './TaskStatus';
 
-const WORDS = { title: 'Exporting', failure: 'Could not write the file. The phone may be full.' };
-
 export function ExportData(): ReactElement {
-  const { wholeShop } = useStores();
+  const { share, folders } = useStores().wholeShop.backups;
   const task = useLongTask();
-  const [bytes, setBytes] = useState<number>();
+  const [outcome, setOutcome] = useState<string>();
 
-  function start(): void {
-    setBytes(undefined);
-    task.run(WORDS, async (onProgress) => setBytes(await wholeShop.exportBackup(onProgress)));
+  function exportBySharing(): void {
+    setOutcome(undefined);
+    task.run(EXPORTING, async (onProgress) => {
+      await share(onProgress);
+      setOutcome(FILE_WAS_MADE);
+    });
+  }
+
+  function exportToFolder({ exportOnce }: FolderBackups): void {
+    setOutcome(undefined);
+    task.run(WRITING_TO_FOLDER, async (onProgress) => {
+      const folder = await exportOnce(onProgress);
+      setOutcome(folder && savedIn(folder));
+    });
   }
 
   return (
     <>
-      <Button kind="outlined" title="Export data" disabled={task.busy} onPress={start} />
-      <TaskStatus task={task} />
-      {bytes !== undefined && (
-        <>
-          {/* The share sheet does not tell a saved file from a cancelled one. */}
-          <Caption aria-live="polite">
-            The file was made. Check that it arrived where you sent it.
-          </Caption>
-          <Warning
-            message={
-              isTooLargeToImport(bytes) &&
-              `It is over ${LIMITS.backupMegabytes} MB, the most that the app can import.`
-            }
-          />
-        </>
+      <Button kind="outlined" title="Export data" disabled={task.busy} onPress={exportBySharing} />
+      {folders && (
+        <Button
+          kind="outlined"
+          title="Export to a folder"
+          disabled={task.busy}
+          onPress={() => exportToFolder(folders)}
+        />
       )}
+      <TaskStatus task={task} />
+      {outcome !== undefined && <Caption aria-live="polite">{outcome}</Caption>}
     </>
   );
 }

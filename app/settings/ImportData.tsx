@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { Caption } from '@/components/Text';
 import type { Backup } from '@/domain/backup/read';
 import type { Shop } from '@/domain/shop/shop';
 import { confirmDone } from '@/hooks/notify';
@@ -12,9 +13,9 @@ import { TaskStatus } from './TaskStatus';
 
 const CHECKING = {
   title: 'Checking the file',
-  failure: 'Could not read that file. Nothing was changed.',
+  failure: 'Could not read that file',
 };
-const IMPORTING = { title: 'Importing', failure: 'Could not import. Nothing was changed.' };
+const IMPORTING = { title: 'Importing', failure: 'Could not import' };
 
 /** `current` is absent on the recovery screen, where there are no records to compare with. */
 export function ImportData({ current }: { current?: Shop }): ReactElement {
@@ -26,11 +27,11 @@ export function ImportData({ current }: { current?: Shop }): ReactElement {
     task.run(CHECKING, async (onProgress) => setBackup(await wholeShop.pickBackup(onProgress)));
   }
 
-  function replace({ shop }: Backup): void {
+  function replace(checked: Backup): void {
     setBackup(undefined);
     task.run(IMPORTING, async (onProgress) => {
       await onProgress(0);
-      await wholeShop.replaceWith(shop, onProgress);
+      await wholeShop.importBackup(checked, onProgress);
       confirmDone('Import complete');
     });
   }
@@ -39,6 +40,7 @@ export function ImportData({ current }: { current?: Shop }): ReactElement {
     <>
       <Button kind="outlined" title="Import data" disabled={task.busy} onPress={pick} />
       <TaskStatus task={task} />
+      {task.failure !== undefined && <Caption>Nothing on this phone was changed.</Caption>}
       {backup && (
         <ReplaceDialog
           backup={backup}

@@ -1,25 +1,30 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, ButtonRow } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { Column, Row } from '@/components/layout';
+import { Warning } from '@/components/Notice';
 import { Caption, Label, Text } from '@/components/Text';
+import { YesOrNo } from '@/components/YesOrNo';
+import { lossesFrom, type Losses } from '@/domain/backup/losses';
 import type { Backup } from '@/domain/backup/read';
-import type { Collection, Shop } from '@/domain/shop/shop';
+import { COLLECTION_RULES } from '@/domain/shop/collections';
+import { COLLECTIONS, type Shop } from '@/domain/shop/shop';
 import { formatInstant } from '@/domain/values/dates';
-import { groupDigits } from '@/domain/values/format';
+import { countOf, groupDigits } from '@/domain/values/format';
 import { joinPresent } from '@/domain/values/text';
+import { size } from '@/theme/measures';
 
-const ROWS: [Collection, string][] = [
-  ['bookings', 'Bookings'],
-  ['customers', 'Customers'],
-  ['garmentTypes', 'Garment types'],
-  ['stitchingPackages', 'Packages'],
-  ['extraServices', 'Services'],
-  ['products', 'Products'],
-  ['stockEntries', 'Stock entries'],
-];
+function lossWarning({ newer, changed }: Losses): string {
+  return joinPresent(
+    [
+      newer > 0 &&
+        `This would remove ${countOf(newer, 'newer booking')} that the file does not have.`,
+      changed > 0 && `Later changes and payments on ${countOf(changed, 'booking')} would be lost.`,
+    ],
+    ' ',
+  );
+}
 
 interface Props {
   backup: Backup;
@@ -39,25 +44,23 @@ export function ReplaceDialog({
     [shop.settings.shopName, exportedAt && `exported ${formatInstant(exportedAt)}`],
     ', ',
   );
+  const warning = useMemo(() => current && lossWarning(lossesFrom(current, shop)), [current, shop]);
   return (
     <Dialog
       title="Replace your records?"
       onDismiss={onClose}
-      actions={
-        <ButtonRow>
-          <Button kind="secondary" title="Cancel" onPress={onClose} />
-          <Button kind="danger" title="Replace all data" onPress={onReplace} />
-        </ButtonRow>
-      }
+      actions={<YesOrNo yes="Replace all data" no="Cancel" onYes={onReplace} onNo={onClose} />}
     >
       {origin !== '' && <Caption>{origin}</Caption>}
+      <Warning message={warning} />
       <Column gap="tight">
         <Row aria-hidden>
           <Column style={styles.name} />
           {current && <Label style={styles.count}>Now</Label>}
           <Label style={styles.count}>File</Label>
         </Row>
-        {ROWS.map(([collection, name]) => {
+        {COLLECTIONS.map((collection) => {
+          const name = COLLECTION_RULES[collection].title;
           const now = current && groupDigits(current[collection].length);
           const inFile = groupDigits(shop[collection].length);
           return (
@@ -87,4 +90,7 @@ export function ReplaceDialog({
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 3 }, count: { flex: 2, textAlign: 'right' } });
+const styles = StyleSheet.create({
+  name: { flex: 1 },
+  count: { minWidth: size.input, textAlign: 'right' },
+});

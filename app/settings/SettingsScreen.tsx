@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
+import { Warning } from '@/components/Notice';
 import { Scroller } from '@/components/Scroller';
 import { Text } from '@/components/Text';
+import { sizeWarning } from '@/domain/backup/size';
 import { settingsValues } from '@/domain/settings/form';
-import { useShop } from '@/hooks/useStores';
+import { useShop, useStores } from '@/hooks/useStores';
 
+import { DailyBackupCard } from './DailyBackupCard';
 import { EraseData } from './EraseData';
 import { ExportData } from './ExportData';
 import { ImportData } from './ImportData';
+import { LastBackup } from './LastBackup';
 import { ShopDetailsCard } from './ShopDetailsCard';
 import { PushedScreen } from '../shared/PushedScreen';
 
 export function SettingsScreen(): ReactElement {
   const shop = useShop();
+  const { folders } = useStores().wholeShop.backups;
   return (
     <PushedScreen title="Settings" subtitle="Shop details and backup">
       <Scroller>
@@ -28,9 +33,12 @@ export function SettingsScreen(): ReactElement {
             another, or to get them back if this one is lost. Export often, and keep the file
             somewhere else.
           </Text>
+          <Warning message={sizeWarning(shop)} />
+          <LastBackup />
           <ExportData />
           <ImportData current={shop} />
         </Card>
+        {folders && <DailyBackupCard folders={folders} />}
         <Card title="Start again">
           <EraseData title="Erase all data" />
         </Card>

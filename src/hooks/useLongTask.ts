@@ -22,8 +22,11 @@ export interface LongTask {
   run: (words: TaskWords, task: (onProgress: OnProgress) => Promise<void>) => void;
 }
 
-/** Runs work on the whole shop, and pauses it at each percent so that the screen can draw. */
-export function useLongTask(): LongTask {
+/**
+ * Runs work on the whole shop, and pauses it at each percent so that the screen can draw. A caller
+ * with no room to show `failure` passes `onFailure`.
+ */
+export function useLongTask(onFailure?: (message: string) => void): LongTask {
   const [busy, setBusy] = useState(false);
   const [progress, setProgress] = useState<Progress>();
   const [failure, setFailure] = useState<string>();
@@ -43,7 +46,7 @@ export function useLongTask(): LongTask {
     setBusy(true);
     setFailure(undefined);
     void task(onProgress)
-      .catch((error: unknown) => setFailure(messageOf(error, words)))
+      .catch((error: unknown) => (onFailure ?? setFailure)(messageOf(error, words)))
       .finally(() => {
         setBusy(false);
         setProgress(undefined);

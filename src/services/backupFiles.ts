@@ -1,58 +1,50 @@
-import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { Files } from '@/domain/files/files';
 
-const EXPORTS_FOLDER = 'exports';
-/** Where expo-document-picker puts its copy of a picked file. */
-const PICKER_FOLDER = 'DocumentPicker';
+import { clearCache, readThroughCopy, newOutgoingFile } from './backupCache';
+import { backupFolders } from './backupFolders';
 
-/** In a folder of its own, since another app may still be reading an earlier file of this name. */
-export function newOutgoingFile(name: string): File {
-  const file = new File(Paths.cache, EXPORTS_FOLDER, randomUUID(), name);
-  file.create({ intermediates: true });
-  return file;
+export { newOutgoingFile };
+
+/** Leaves room for the next few saves. */
+const SPARE_BYTES = 1024 * 1024;
+const MOST_BYTES_PER_CHARACTER = 3;
+
+function append(file: File, text: string): void {
+  // On iOS a write to a full disk can raise an exception that nothing catches.
+  if (Paths.availableDiskSpace < text.length * MOST_BYTES_PER_CHARACTER + SPARE_BYTES) {
+    throw new Error('The disk is full');
+  }
+  file.write(text, { append: true });
 }
 
 export const backupFiles: Files = {
   pick: async (read) => {
-    // A JSON filter would grey out a backup that came through a chat app as plain bytes.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    // A JSON filter would grey out a backup that came through a chat app as plain bytes. The
+    // picker's own copy would hold up Android's UI thread, however large the file.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
     if (!assets?.[0]) return undefined;
-    const copy = new File(assets[0].uri);
-    const handle = copy.open(FileMode.ReadOnly);
-    try {
-      return await read({
-        size: copy.size,
-        read: async (_start, length) => handle.readBytes(length),
-      });
-    } finally {
-      handle.close();
-      copy.delete();
-    }
+    const { uri, size } = assets[0];
+    return readThroughCopy(new File(uri), (nextBytes) =>
+      read({ size: size ?? 0, read: (_start, length) => nextBytes(length) }),
+    );
   },
 
-  share: async (name, write, mediaType = 'application/json') => {
+  share: async (name, mediaType, write) => {
     const file = newOutgoingFile(name);
     try {
-      await write((text) => file.write(text, { append: true }));
+      await write((text) => append(file, text));
     } catch (error) {
       file.delete();
       throw error;
     }
-    await shareAsync(file.uri, {
-      mimeType: mediaType,
-      dialogTitle: name,
-    });
-    return file.size;
+    await shareAsync(file.uri, { mimeType: mediaType, dialogTitle: name });
   },
 
-  clearCache: () => {
-    for (const name of [EXPORTS_FOLDER, PICKER_FOLDER]) {
-      const folder = new Directory(Paths.cache, name);
-      if (folder.exists) folder.delete();
-    }
-  },
+  folders: Platform.OS === 'android' ? backupFolders : undefined,
+  clearCache,
 };

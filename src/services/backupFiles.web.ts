@@ -23,14 +23,13 @@ export const backupFiles: Files = {
     });
   },
 
-  share: async (name, write, mediaType = 'application/json') => {
+  share: async (name, mediaType, write) => {
     const pieces: string[] = [];
     await write((text) => pieces.push(text));
     const file = new Blob(pieces, { type: mediaType });
     clearCache();
     lastDownload = URL.createObjectURL(file);
     Object.assign(document.createElement('a'), { href: lastDownload, download: name }).click();
-    return file.size;
   },
 
   clearCache,

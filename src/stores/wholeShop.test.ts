@@ -58,7 +58,7 @@ test('after any actions, a restart, and export, erase and import, give back the 
       for (const { id, onHand } of before.products) expect(onHand).toBe(replayedLevel(before, id));
       expect((await device.launch()).shop.getState().shop).toEqual(before);
 
-      await wholeShop.exportBackup(noProgress);
+      await wholeShop.backups.share(noProgress);
       // As a real file would be: through UTF-8.
       device.file = Buffer.from(device.file!).toString();
       await wholeShop.erase();

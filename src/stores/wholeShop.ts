@@ -1,28 +1,21 @@
-import { backupFileName } from '@/domain/backup/format';
 import { readBackup, type Backup } from '@/domain/backup/read';
-import { textOf } from '@/domain/backup/text';
-import { writeBackup } from '@/domain/backup/write';
 import type { OnProgress } from '@/domain/shop/progress';
 import { newShop, type Shop } from '@/domain/shop/shop';
-import { dayOf } from '@/domain/values/dates';
-import { bestEffort } from '@/storage/bestEffort';
 import type { Repository } from '@/storage/repository';
 
+import { createBackups, type Backups } from './backups';
 import type { DraftStore } from './draftStore';
 import type { LaunchStore } from './launchStore';
 import type { Enqueue } from './queue';
 import type { Services } from './services';
 import type { ShopStore } from './shopStore';
 
-/** The part of a check's progress bar that stands for reading the file. */
-const READING_SHARE = 0.2;
-
 /** The actions that take or replace every record at once. */
 export interface WholeShop {
-  /** Gives the size of the file in bytes. */
-  exportBackup: (onProgress: OnProgress) => Promise<number>;
+  backups: Backups;
   /** Checks the file that the user picks, and changes nothing. Undefined if they cancel. */
   pickBackup: (onProgress: OnProgress) => Promise<Backup | undefined>;
+  importBackup: (backup: Backup, onProgress: OnProgress) => Promise<void>;
   replaceWith: (shop: Shop, onProgress?: OnProgress) => Promise<void>;
   erase: () => Promise<void>;
 }
@@ -44,33 +37,33 @@ export function createWholeShop({
   draft,
   launch,
 }: Parts): WholeShop {
-  const { files, now, newId } = services;
+  const { files, newId } = services;
+  const backups = createBackups(services, repository, shop);
 
   async function replaceWith(next: Shop, onProgress?: OnProgress): Promise<void> {
     await shop.replace(next, onProgress);
-    draft.keep(undefined);
+    draft.clear();
     launch.setState({ phase: { name: 'ready' } });
   }
 
   return {
-    exportBackup: (onProgress) =>
-      files.share(backupFileName(dayOf(now())), (append) =>
-        writeBackup(shop.getState().shop, now().toISOString(), append, onProgress),
-      ),
-    pickBackup: async (onProgress) => {
-      const text = await files.pick((file) =>
-        textOf(file, (done) => onProgress(done * READING_SHARE)),
-      );
-      if (text === undefined) return undefined;
-      return readBackup(text, (done) => onProgress(READING_SHARE + done * (1 - READING_SHARE)));
+    backups,
+    pickBackup: (onProgress) => files.pick((file) => readBackup(file, onProgress)),
+    importBackup: async (backup, onProgress) => {
+      await replaceWith(backup.shop, onProgress);
+      await backups.noteImport(backup);
     },
     replaceWith,
     erase: async () => {
       await replaceWith(newShop(newId));
+      await backups.forget();
       // Unlike any other change, this one is not done until the old records are gone everywhere.
       // The queue gets to this after it has removed the old pages.
       await enqueue(repository.purge);
-      await bestEffort(files.clearCache);
+      await repository.log.attempt(
+        'Copies of exported files could not be deleted',
+        files.clearCache,
+      );
     },
   };
 }

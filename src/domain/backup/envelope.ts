@@ -1,44 +1,66 @@
-import { RECORD_NOUNS } from '../shop/lookup';
+import { damaged, parseValue, type JsonReader } from './jsonReader';
 import { Refusal } from '../shop/refusal';
 import { COLLECTIONS, type Collection } from '../shop/shop';
-import { FORMAT, formatHas, isKnownFormat } from '../upgrades/upgrades';
+import { FORMAT, isKnownFormat } from '../upgrades/upgrades';
 
-/** A file with the outline of a backup, whose records have yet to be checked. */
-export type Envelope = Record<Collection, unknown[]> & {
-  schemaVersion: number;
-  settings: unknown;
-  exportedAt: unknown;
-};
+/** A backup has about a dozen. */
+const MOST_KEYS = 50;
 
-function parseJson(text: string): unknown {
-  if (text.trim() === '') throw new Refusal('This file is empty');
-  try {
-    return JSON.parse(text.replace(/^\ufeff/, ''));
-  } catch {
-    throw new Refusal(
-      'This file is not a backup, or it was cut short: it is not readable UTF-8 JSON',
-    );
-  }
+/** Is told the parts of a backup, in whatever order the file has them. */
+export interface Receiver {
+  format: (format: number) => void;
+  record: (collection: Collection, text: string) => void;
+  endOfList: (collection: Collection) => void;
 }
 
-export function openEnvelope(text: string): Envelope {
-  const file: Record<string, unknown> = Object(parseJson(text));
-  const { schemaVersion } = file;
-  if (schemaVersion == null) {
-    throw new Refusal('This file is not a backup of this app: it has no schemaVersion');
-  }
-  if (typeof schemaVersion === 'number' && schemaVersion > FORMAT) {
+export interface Heading {
+  format: number;
+  settings: unknown;
+  exportedAt: unknown;
+}
+
+function notABackup(): Refusal {
+  return new Refusal(
+    'This file is not a backup. Look for one with a name that starts with garment-shop',
+  );
+}
+
+function knownFormat(version: unknown): number {
+  if (isKnownFormat(version)) return version;
+  if (typeof version === 'number' && version > FORMAT) {
     throw new Refusal('This backup comes from a newer version of the app. Update the app first');
   }
-  if (!isKnownFormat(schemaVersion)) {
-    throw new Refusal(`This file's schemaVersion must be a number from 1 to ${FORMAT}`);
-  }
-  if (file.settings == null) throw new Refusal('This backup has no settings');
-  for (const collection of COLLECTIONS) {
-    if (!formatHas(schemaVersion, collection)) file[collection] = [];
-    if (!Array.isArray(file[collection])) {
-      throw new Refusal(`This backup has no ${RECORD_NOUNS[collection]} list ("${collection}")`);
+  throw new Refusal('This file is not a backup: it does not say which version of the app made it');
+}
+
+function isCollection(key: unknown): key is Collection {
+  return COLLECTIONS.some((name) => name === key);
+}
+
+/** Reads the file to its end, and leaves the checking of its records to the receiver. */
+export async function readEnvelope(json: JsonReader, receiver: Receiver): Promise<Heading> {
+  if ((await json.peek()) === undefined) throw new Refusal('This file is empty');
+  if (!(await json.take('{'))) throw notABackup();
+
+  const values = new Map<unknown, unknown>();
+  await json.each('}', async () => {
+    const key = parseValue(await json.value());
+    if (values.size === MOST_KEYS) throw notABackup();
+    if (values.has(key) || !(await json.take(':'))) throw damaged();
+    if (isCollection(key) && (await json.take('['))) {
+      values.set(key, undefined);
+      await json.each(']', async () => receiver.record(key, await json.value()));
+      receiver.endOfList(key);
+    } else {
+      values.set(key, parseValue(await json.value()));
+      if (key === 'schemaVersion') receiver.format(knownFormat(values.get(key)));
     }
-  }
-  return file as Envelope;
+  });
+  if ((await json.peek()) !== undefined) throw damaged();
+
+  return {
+    format: knownFormat(values.get('schemaVersion')),
+    settings: values.get('settings'),
+    exportedAt: values.get('exportedAt'),
+  };
 }

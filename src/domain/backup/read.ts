@@ -1,63 +1,21 @@
-import { openEnvelope } from './envelope';
-import { checkAgainst, checkRecord } from '../integrity/recordCheck';
+import { readEnvelope } from './envelope';
+import { createIntake } from './intake';
+import { jsonReader } from './jsonReader';
+import { refusalOf } from './recordRefusal';
+import { piecesOf } from './text';
+import type { PickedFile } from '../files/files';
+import { checkAgainst } from '../integrity/recordCheck';
 import { instant } from '../schema/fields';
-import { LIMITS } from '../schema/limits';
-import { settingsSchema, type Booking, type Product, type StockEntry } from '../schema/records';
-import { RECORD_NOUNS } from '../shop/lookup';
+import { settingsSchema, type Product, type StockEntry } from '../schema/records';
 import type { OnProgress } from '../shop/progress';
 import { Refusal } from '../shop/refusal';
-import {
-  COLLECTIONS,
-  recordCount,
-  type Collection,
-  type Collections,
-  type Shop,
-} from '../shop/shop';
+import type { Collections, Shop } from '../shop/shop';
 import { firstShortfall, levelAfter, replay } from '../stock/replay';
-import { upgradeRecord } from '../upgrades/upgrades';
 import { formatDay } from '../values/dates';
-import { capitalised } from '../values/text';
 
 export interface Backup {
   shop: Shop;
   exportedAt?: string;
-}
-
-const RECORDS_PER_STEP = 100;
-
-function refusal(record: string, problem: string): Refusal {
-  return new Refusal(
-    `${capitalised(record)}: ${problem.charAt(0).toLowerCase()}${problem.slice(1)}`,
-  );
-}
-
-/** Names a record as the shopkeeper knows it, from whatever of it can be read. */
-function nameOf(collection: Collection, candidate: unknown, position: number): string {
-  const { number, name }: Record<string, unknown> = Object(candidate);
-  const noun = RECORD_NOUNS[collection];
-  if (collection === 'bookings' && typeof number === 'number') return `${noun} ${number}`;
-  if (typeof name === 'string' && name.trim() !== '')
-    return `${noun} ${name.slice(0, LIMITS.name)}`;
-  return `${noun} at position ${position + 1}`;
-}
-
-function isRepeat(seen: Set<string>, key: string): boolean {
-  return seen.size === seen.add(key).size;
-}
-
-function repeatProblem(
-  seen: Set<string>,
-  collection: Collection,
-  record: { id: string },
-): string | undefined {
-  if (isRepeat(seen, `${collection} ${record.id}`)) return 'Its id is used twice';
-  if (collection !== 'bookings') return undefined;
-  const booking = record as Booking;
-  if (isRepeat(seen, `number ${booking.number}`)) return 'Its number is used twice';
-  const repeated = (['items', 'services', 'payments'] as const).find((part) =>
-    booking[part].some(({ id }) => isRepeat(seen, `${part} ${id}`)),
-  );
-  return repeated && `An id in its ${repeated} is used twice`;
 }
 
 function restocked({ products, stockEntries }: Collections): Product[] {
@@ -68,41 +26,25 @@ function restocked({ products, stockEntries }: Collections): Product[] {
     const shortfall = firstShortfall(steps);
     if (shortfall) {
       const day = formatDay(shortfall.entry.date);
-      throw refusal(`product ${product.name}`, `Its stock falls below 0 on ${day}`);
+      throw refusalOf(`product ${product.name}`, `Its stock falls below 0 on ${day}`);
     }
     return { ...product, onHand: levelAfter(steps) };
   });
 }
 
 /** Checks a whole file and returns the shop in it. The first problem is thrown as a Refusal. */
-export async function readBackup(text: string, onProgress: OnProgress): Promise<Backup> {
-  const file = openEnvelope(text);
-  const settings = checkAgainst(settingsSchema, file.settings);
-  if ('problem' in settings) throw refusal('settings', settings.problem);
-
-  const total = recordCount(file);
-  const seen = new Set<string>();
-  // Filled in an order in which a record refers only to collections that are already whole.
-  let read = {} as Collections;
+export async function readBackup(file: PickedFile, onProgress: OnProgress): Promise<Backup> {
+  const intake = createIntake();
+  // Reading and checking go together, unless the file has its lists in another order.
   let done = 0;
+  const report = (read: number): Promise<void> =>
+    onProgress((done = Math.max(done, (read * (1 + intake.checkedShare())) / 2)));
 
-  for (const collection of COLLECTIONS) {
-    const records: unknown[] = [];
-    for (const [position, candidate] of file[collection].entries()) {
-      const checked = checkRecord(
-        read,
-        collection,
-        upgradeRecord(file.schemaVersion, collection, candidate, read),
-      );
-      const problem =
-        'problem' in checked ? checked.problem : repeatProblem(seen, collection, checked.record);
-      if (problem) throw refusal(nameOf(collection, candidate, position), problem);
-      if ('record' in checked) records.push(checked.record);
-      done += 1;
-      if (done % RECORDS_PER_STEP === 0) await onProgress(done / total);
-    }
-    read = { ...read, [collection]: records };
-  }
+  const heading = await readEnvelope(jsonReader(piecesOf(file, report)), intake);
+  if (heading.settings == null) throw new Refusal('This backup has no settings');
+  const settings = checkAgainst(settingsSchema, heading.settings);
+  if ('problem' in settings) throw refusalOf('settings', settings.problem);
+  const read = await intake.finish(heading.format, () => report(1));
 
   const bookings = read.bookings.slice().sort((left, right) => left.number - right.number);
   const afterHighest = (bookings.at(-1)?.number ?? 0) + 1;
@@ -114,6 +56,6 @@ export async function readBackup(text: string, onProgress: OnProgress): Promise<
       products: restocked(read),
       settings: { ...settings.record, nextBookingNumber },
     },
-    exportedAt: instant('Export time').safeParse(file.exportedAt).data,
+    exportedAt: instant('Export time').safeParse(heading.exportedAt).data,
   };
 }

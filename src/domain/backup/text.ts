@@ -1,28 +1,30 @@
-import { refuseOversizedBackup } from './format';
+import { refuseOversizedBackup } from './size';
+import type { PickedFile } from '../files/files';
 import type { OnProgress } from '../shop/progress';
 import { Refusal } from '../shop/refusal';
 
-/** Android reads a whole file as text on its Java heap, which a large backup would overflow. */
-const BYTES_PER_PIECE = 512 * 1024;
+const BYTES_PER_PIECE = 128 * 1024;
 
-export interface PickedFile {
-  size: number;
-  /** Called for each piece in turn, from the start of the file. */
-  read: (start: number, length: number) => Promise<Uint8Array>;
-}
+/** Gives the next piece of a text at each call, and undefined at its end. */
+export type NextPiece = () => Promise<string | undefined>;
 
-export async function textOf({ size, read }: PickedFile, onProgress: OnProgress): Promise<string> {
+export function piecesOf({ size, read }: PickedFile, onProgress: OnProgress): NextPiece {
   refuseOversizedBackup(size);
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  const pieces: string[] = [];
-  for (let start = 0; start < size; start += BYTES_PER_PIECE) {
-    await onProgress(start / size);
+  let start = 0;
+  return async () => {
+    await onProgress(start === 0 ? 0 : Math.min(1, start / size));
     const bytes = await read(start, BYTES_PER_PIECE);
+    if (bytes.length === 0) return undefined;
+    start += bytes.length;
+    // Some apps hand a file over without its size.
+    refuseOversizedBackup(start);
     try {
-      pieces.push(decoder.decode(bytes, { stream: start + BYTES_PER_PIECE < size }));
+      return decoder.decode(bytes, { stream: true });
     } catch {
-      throw new Refusal('This file is not a backup, or it was not saved as UTF-8 text');
+      throw new Refusal(
+        'This file is not a backup, or another program has saved it in a form other than UTF-8',
+      );
     }
-  }
-  return pieces.join('');
+  };
 }

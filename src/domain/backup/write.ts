@@ -2,7 +2,8 @@ import type { OnProgress } from '../shop/progress';
 import { COLLECTIONS, recordCount, type Shop } from '../shop/shop';
 import { FORMAT } from '../upgrades/upgrades';
 
-const RECORDS_PER_PIECE = 200;
+/** Few, since the daily backup runs between the taps of someone at the counter. */
+const RECORDS_PER_PIECE = 25;
 
 /** Hands over the backup in pieces, a record to a line, so that it is never one huge string. */
 export async function writeBackup(

@@ -36,9 +36,9 @@ export function savePriceEntry(
   input: PriceEntry,
   edited: Partial<PriceEntry> = input,
 ): Change {
-  const { id, name, price, active } = input;
-  const fresh = list === 'stitchingPackages' ? input : { id, name, price, active };
-  return (shop) => ({ [list]: withEdits<PriceEntry>(shop[list], fresh, edited) });
+  const forList = <Fields extends Partial<PriceEntry>>(fields: Fields): Fields =>
+    list === 'extraServices' ? { ...fields, garmentTypeId: undefined } : fields;
+  return (shop) => ({ [list]: withEdits<PriceEntry>(shop[list], forList(input), forList(edited)) });
 }
 
 /** In the order entered, without the package that the app makes, which is not the shop's to change. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { LIMITS } from './limits';
 import { formatMoney, groupDigits } from '../values/format';
-import { cleanPhone } from '../values/phone';
+import { cleanPhone, phonesIn } from '../values/phone';
 import { fromThousandths, toThousandths } from '../values/typedNumber';
 
 // The rules for single fields. Forms and import both use them, so each message names its field.
@@ -10,11 +10,11 @@ import { fromThousandths, toThousandths } from '../values/typedNumber';
 export type Rule<Value> = z.ZodType<Value, Value>;
 
 export function record<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape> {
-  return z.object(shape, 'This is not a record');
+  return z.object(shape, 'It is damaged, and cannot be read');
 }
 
 export function id(label = 'Id'): Rule<string> {
-  return z.guid(`${label} must be a UUID`);
+  return z.guid(`${label} is missing or damaged`);
 }
 
 function anyText(label: string): z.ZodString {
@@ -52,6 +52,10 @@ export function optionalText(label: string, most: number): Optional<string> {
 
 export function phone(label: string): Rule<string> {
   return anyText(label)
+    .refine(
+      (text) => phonesIn(text).length < 2,
+      `${label} takes one number, and this is more than one`,
+    )
     .overwrite(cleanPhone)
     .min(1, `${label} is required`)
     .regex(/^\+?\d*$/, `${label} may hold only digits, with + at the start`)
@@ -109,7 +113,7 @@ export function instant(label: string): Rule<string> {
 }
 
 export function flag(label: string): Rule<boolean> {
-  return z.boolean(`${label} must be true or false`);
+  return z.boolean(`${label} must be on or off, written as true or false`);
 }
 
 export function oneOf<const Word extends string>(
