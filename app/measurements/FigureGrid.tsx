@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row } from '@/components/layout';
+import { Column } from '@/components/layout';
 import { Caption, Text } from '@/components/Text';
 import { formatFigure } from '@/domain/measurements/format';
 import type { TakenFigures } from '@/domain/schema/records';
@@ -10,7 +10,7 @@ import { space } from '@/theme/measures';
 /** A set as a tailor's book has it: each figure large, under its name. */
 export function FigureGrid({ figures, unit }: Omit<TakenFigures, 'takenOn'>): ReactElement {
   return (
-    <Row wrap style={styles.grid}>
+    <Column style={styles.grid}>
       {figures.map(({ key, label, value }) => (
         <Column
           key={key}
@@ -23,12 +23,12 @@ export function FigureGrid({ figures, unit }: Omit<TakenFigures, 'takenOn'>): Re
           <Text as="figure">{formatFigure(value, unit)}</Text>
         </Column>
       ))}
-    </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { alignItems: 'flex-end', columnGap: 0 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', rowGap: space.close },
   // Four to a line, and fewer when large text or a long name needs the room.
   cell: { minWidth: '25%', maxWidth: '100%', paddingRight: space.tight },
 });

@@ -4,7 +4,7 @@ import { Button, ButtonRow } from '@/components/Button';
 import { Card, Inset } from '@/components/Card';
 import { Column, Row } from '@/components/layout';
 import { Caption, Label, Text } from '@/components/Text';
-import { bookingsToUpdate } from '@/domain/measurements/activeBookings';
+import { leavesBookingsBehind } from '@/domain/measurements/activeBookings';
 import { describeTaking } from '@/domain/measurements/format';
 import { latestSetsByWearer } from '@/domain/measurements/history';
 import { namedAsToday, type Subject } from '@/domain/measurements/sets';
@@ -66,9 +66,10 @@ export function MeasurementsCard({ customer }: { customer: Customer }): ReactEle
   const [step, setStep] = useState<Step>();
   const close = (): void => setStep(undefined);
 
-  function afterSave(subject: Subject): void {
-    const behind = bookingsToUpdate(stores.shop.getState().shop, subject);
-    setStep(behind.length > 0 ? { name: 'bookings', subject } : undefined);
+  function afterSave(id: string): void {
+    const after = stores.shop.getState().shop;
+    const set = requireRecord(after, 'measurementSets', id);
+    setStep(leavesBookingsBehind(after, set) ? { name: 'bookings', subject: set } : undefined);
   }
 
   function dialogFor(current: Step): ReactElement {

@@ -7,6 +7,7 @@ import { saveSet, sheetOfSet } from '@/domain/measurements/saveSet';
 import { wearersOf, type Subject } from '@/domain/measurements/sets';
 import { typedIn } from '@/domain/measurements/sheetForm';
 import type { GarmentType, MeasurementSet } from '@/domain/schema/records';
+import { confirmDone } from '@/hooks/notify';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { useRecordId, useShop } from '@/hooks/useStores';
 
@@ -18,7 +19,7 @@ interface Props {
   type: GarmentType;
   /** The set to correct. Without one, a new set is taken. */
   saved?: MeasurementSet;
-  onSaved: (subject: Subject) => void;
+  onSaved: (id: string) => void;
   onClose: () => void;
 }
 
@@ -33,7 +34,7 @@ export function SetSheet({ subject, type, saved, onSaved, onClose }: Props): Rea
     schema,
     change: (values) => saveSet(inHand, values),
     confirmation: 'Measurements saved',
-    onSaved: ({ wearer }) => onSaved({ ...subject, wearer }),
+    onSaved: () => onSaved(inHand.id),
   });
 
   /** Only looking at a wearer's last figures takes no new set. */
@@ -47,6 +48,12 @@ export function SetSheet({ subject, type, saved, onSaved, onClose }: Props): Rea
   }
   const cancel = (): void => (hasChanges() ? setDiscarding(true) : onClose());
 
+  function done(): void {
+    if (hasChanges()) return save();
+    onClose();
+    confirmDone('No figure was typed, so nothing was saved');
+  }
+
   if (discarding) return <DiscardDialog onDiscard={onClose} onStay={() => setDiscarding(false)} />;
   return (
     <MeasuringSheet
@@ -54,7 +61,7 @@ export function SetSheet({ subject, type, saved, onSaved, onClose }: Props): Rea
       sheetForm={sheetForm}
       wearers={wearersOf(shop, subject.customerId)}
       failure={failure}
-      onDone={() => (hasChanges() ? save() : onClose())}
+      onDone={done}
       onDismiss={cancel}
     >
       <DateField control={form.control} name="takenOn" label="Measured on" mode="date" required />

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { useField } from '@/components/form/useField';
 import { InSight } from '@/components/InSight';
-import { Row } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { ErrorText } from '@/components/Notice';
-import { Label } from '@/components/Text';
+import { Caption, Label } from '@/components/Text';
 import { TextBox } from '@/components/TextBox';
 
 import { WearerChips } from '../WearerChips';
@@ -26,11 +26,14 @@ export function WearerField({ sheetForm, wearers }: Props): ReactElement {
   return (
     <InSight ref={frameRef} gap="close">
       <Row gap="between">
-        <Label>For whom</Label>
+        <Column fill aria-hidden>
+          <Label>For whom</Label>
+          <Caption>If not the customer</Caption>
+        </Column>
         <TextBox
           ref={inputRef}
           label="For whom"
-          placeholder="If not the customer"
+          accessibilityHint="Leave it blank for the customer"
           value={value}
           invalid={error !== undefined}
           autoCapitalize="words"
@@ -50,4 +53,4 @@ export function WearerField({ sheetForm, wearers }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ box: { flex: 1, minWidth: '55%' } });
+const styles = StyleSheet.create({ box: { width: '52%' } });

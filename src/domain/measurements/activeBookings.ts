@@ -4,7 +4,7 @@ import { withRecord } from '../arrays/edit';
 import { bookingsOfCustomer } from '../bookings/ofCustomer';
 import { piecesLeft } from '../bookings/pieces';
 import { isActive } from '../bookings/status';
-import type { Booking } from '../schema/records';
+import type { Booking, MeasurementSet } from '../schema/records';
 import { findRecord } from '../shop/lookup';
 import type { Change, Shop } from '../shop/shop';
 
@@ -26,6 +26,11 @@ export function bookingsToUpdate(shop: Shop, subject: Subject): Booking[] {
       const changed = items.some((item, position) => item !== booking.items[position]);
       return changed ? [{ ...booking, items }] : [];
     });
+}
+
+/** Whether a set that was just saved is the latest, and some active booking lacks it. */
+export function leavesBookingsBehind(shop: Shop, set: MeasurementSet): boolean {
+  return latestSet(shop, set) === set && bookingsToUpdate(shop, set).length > 0;
 }
 
 export function updateToLatest(subject: Subject, bookingIds: readonly string[]): Change {
