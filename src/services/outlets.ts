@@ -11,7 +11,7 @@ import type { Paper } from '@/domain/papers/paper';
 import { SHEETS, type PaperSize } from '@/domain/papers/sizes';
 import { face, FONT_FILES } from '@/theme/type';
 
-import { newOutgoingFile } from './backupFiles';
+import { newOutgoingFile } from './backupCache';
 
 /** How iOS reports that its print dialog was closed. */
 const PRINT_DISMISSED = 'ERR_PRINT_INCOMPLETE';
