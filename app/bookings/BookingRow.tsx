@@ -40,8 +40,10 @@ export const BookingRow = memo(function BookingRow({ booking, onHandOver }: Prop
   const charged = `Total ${money(total)}`;
   const owed = standingWords(standing, money);
   const due = dueSummary(booking, today);
-  const words = [oldBill, due, STATUS_LABELS[status], customer, work, charged, owed];
   const isReady = status === 'Ready';
+  // Voice control needs the words in the order shown, and a Ready row's pill lies beside them.
+  const stage = STATUS_LABELS[status];
+  const words = [customer, !isReady && stage, oldBill, due, work, charged, owed, isReady && stage];
 
   return (
     <EdgeCard>
@@ -86,12 +88,12 @@ export const BookingRow = memo(function BookingRow({ booking, onHandOver }: Prop
 });
 
 /** Any narrower, and Hand over goes onto a line of its own. */
-const NARROWEST_LINES = 190;
+const NARROWEST_LINES = 150;
 
 const styles = StyleSheet.create({
   card: { gap: 0, alignItems: 'stretch', justifyContent: 'flex-end' },
   opener: { flexGrow: 1, flexBasis: NARROWEST_LINES },
-  lines: { paddingHorizontal: space.gutter, paddingVertical: space.between },
+  lines: { padding: space.between, paddingLeft: space.gutter },
   beforeHandOver: { paddingRight: 0 },
   figures: { rowGap: 0 },
   owed: { fontFamily: face.medium },
@@ -100,6 +102,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.close,
     paddingVertical: space.between,
-    paddingRight: space.gutter,
+    paddingLeft: space.tight,
+    paddingRight: space.between,
   },
 });

@@ -8,8 +8,6 @@ import { formatMeasure } from '../values/format';
 import { isolated, joinPresent } from '../values/text';
 import { fromThousandths, toThousandths } from '../values/typedNumber';
 
-export { pieceCount };
-
 export function garmentAndCount(shop: Shop, item: BookingItem): string {
   return `${requireRecord(shop, 'garmentTypes', item.garmentTypeId).name} × ${item.quantity}`;
 }

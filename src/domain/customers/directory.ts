@@ -4,27 +4,26 @@ import type { Customer } from '../schema/records';
 import { phoneListing } from '../values/phone';
 import { searchKey, type SearchKey } from '../values/searchKey';
 import type { Term } from '../values/searchTerms';
-import { sortKey } from '../values/text';
+import { withNumbersByValue } from '../values/text';
 
 /** A customer, with the keys that searches compare. */
 export interface Listing {
+  id: string;
   customer: Customer;
   name: SearchKey;
   phones: string;
   order: string;
 }
 
-function orderOf({ id, name }: Customer): string {
-  return `${sortKey(name)}\n${id}`;
-}
-
 export function listingOf(customer: Customer): Listing {
-  const { name, phone, altPhone } = customer;
+  const { id, name, phone, altPhone } = customer;
+  const key = searchKey(name);
   return {
+    id,
     customer,
-    name: searchKey(name),
+    name: key,
     phones: phoneListing(phone) + (altPhone ? phoneListing(altPhone) : ''),
-    order: orderOf(customer),
+    order: `${withNumbersByValue(key.spaced)}\n${id}`,
   };
 }
 
@@ -38,7 +37,7 @@ export const DIRECTORY = liveIndex<Customer, { listings: Listing[]; arrivals: Li
   add: ({ arrivals }, customer) => arrivals.push(listingOf(customer)),
   settle: ({ listings, arrivals }) => mergeInto(listings, arrivals.splice(0).sort(byName), byName),
   remove: ({ listings }, customer) => {
-    const order = orderOf(customer);
+    const { order } = listingOf(customer);
     listings.splice(
       positionIn(listings, (listing) => listing.order < order),
       1,

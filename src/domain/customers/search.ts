@@ -19,7 +19,7 @@ export function anyoneMatches(shop: Shop, query: string): boolean {
 }
 
 export function matchingCustomerIds(shop: Shop, query: string): Set<string> {
-  return new Set(matchingListings(shop, query).map(({ customer }) => customer.id));
+  return new Set(matchingListings(shop, query).map(({ id }) => id));
 }
 
 /** Customers with every word in their name or phones. Names that start with the text come first. */

@@ -1,5 +1,5 @@
 import { usualSpelling } from './choices';
-import { entriesOf, matchQuery, type Matching } from './matching';
+import { completes, entriesOf, matchQuery, type Matching } from './matching';
 import { REGISTER, type Register, type RegisterEntry } from './registerIndex';
 import { inNameOrder } from '../arrays/sorted';
 import { activeBookings } from '../bookings/queries';
@@ -36,19 +36,23 @@ function allowedBy(
 }
 
 function ranked(register: Register, filter: RegisterFilter, matching: Matching): RegisterEntry[] {
-  const { wanted, phrase, bitsOf, named } = matching;
-  const numbered = [...named].flatMap(([booking, bits]) =>
-    allowedBy(register, entriesOf(register, booking), filter).filter(
-      (entry) => ((bits | bitsOf(entry)) & wanted) === wanted,
+  const { wanted, phrase, customers, inGarments, garmentBits, named } = matching;
+  const numbered = [...named.keys()].flatMap((booking) =>
+    allowedBy(register, entriesOf(register, booking), filter).filter((entry) =>
+      completes(matching, booking, [entry]),
     ),
   );
   const entries = allowedBy(register, register.entries, filter);
+  const anyNamed = named.size > 0;
   const together: RegisterEntry[] = [];
   const apart: RegisterEntry[] = [];
   for (let position = entries.length - 1; position >= 0; position -= 1) {
     const entry = entries[position] as RegisterEntry;
-    const bits = bitsOf(entry);
-    if ((bits & wanted) !== wanted || (named.size > 0 && named.has(entry.booking))) continue;
+    const ofCustomer = customers[entry.customer] as number;
+    if (((ofCustomer | inGarments) & wanted) !== wanted) continue;
+    // A name that holds every word counts as the phrase.
+    const bits = ofCustomer === wanted ? wanted | phrase : ofCustomer | garmentBits(entry);
+    if ((bits & wanted) !== wanted || (anyNamed && named.has(entry.booking))) continue;
     (bits & phrase ? together : apart).push(entry);
   }
   return numbered.concat(together, apart);
@@ -61,7 +65,7 @@ export function searchRegister(shop: Shop, filter: RegisterFilter, query: string
   const entries = matching
     ? ranked(register, filter, matching)
     : allowedBy(register, register.entries, filter).slice().reverse();
-  return { entries, pieces: entries.reduce((sum, entry) => sum + entry.item.quantity, 0) };
+  return { entries, pieces: entries.reduce((sum, entry) => sum + entry.quantity, 0) };
 }
 
 /** The tailors who have active work, or all who ever had any, in one spelling each. */

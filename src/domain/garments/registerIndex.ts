@@ -13,7 +13,10 @@ export interface RegisterEntry {
   id: string;
   booking: Booking;
   item: BookingItem;
+  // Copied from the records, which lie far apart in memory: a search never has to visit them.
   active: boolean;
+  quantity: number;
+  itemsInBooking: number;
   customer: number;
   type: number;
   fabric: number;
@@ -65,6 +68,8 @@ function counted(
     booking,
     item,
     active: isActive(booking.status),
+    quantity: item.quantity,
+    itemsInBooking: booking.items.length,
     customer: slotIn(customerSlots, booking.customerId),
     type: slotIn(typeSlots, item.garmentTypeId),
     fabric: count(tallies.fabric, item.fabric, step),

@@ -57,6 +57,7 @@ test.each<[string, number[], BookingFilter?]>([
   ['b107', [2]],
   ['B-0107', [2]],
   ['tara', [6]],
+  ['si', [1]],
   ['linen', [3, 2, 1]],
   ['linen', [1, 2], 'Active'],
   ['linen', [3], 'Collected'],

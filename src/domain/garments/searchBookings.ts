@@ -1,36 +1,33 @@
-import { entriesOf, matchQuery, type Matching } from './matching';
-import { REGISTER, type Register, type RegisterEntry } from './registerIndex';
-import { filterBookings, narrowTo, type BookingFilter } from '../bookings/queries';
+import { completes, entriesOf, matchQuery, type Matching } from './matching';
+import { REGISTER, type RegisterEntry } from './registerIndex';
+import { filterBookings, listsHistory, narrowTo, type BookingFilter } from '../bookings/queries';
 import type { Booking } from '../schema/records';
 import type { Shop } from '../shop/shop';
 import type { Day } from '../values/dates';
+import { searchWords } from '../values/searchKey';
 
-function numbered(register: Register, { named, wanted, bitsOf }: Matching): Booking[] {
-  return [...named]
-    .filter(([booking, bits]) => {
-      const answered = entriesOf(register, booking).reduce(
-        (sum, entry) => sum | bitsOf(entry),
-        bits,
-      );
-      return (answered & wanted) === wanted;
-    })
-    .map(([booking]) => booking);
-}
+/** Digits alone are a phone or a number, and a letter or two begin a name. Neither means a cloth. */
+const ABOUT_PEOPLE = /^(?:[\d ]+|.{1,2})$/;
 
 /** Newest first: the bookings whose customer answers every term, and those that need a garment to. */
-function matched({ entries }: Register, matching: Matching): [Booking[], Booking[]] {
-  const { wanted, customers, bitsOf, named } = matching;
+function matched(entries: RegisterEntry[], matching: Matching): [Booking[], Booking[]] {
+  const { wanted, customers, inGarments, garmentBits, named } = matching;
+  const anyNamed = named.size > 0;
   const byCustomer: Booking[] = [];
   const byGarment: Booking[] = [];
   for (let last = entries.length - 1; last >= 0;) {
-    const { booking, customer } = entries[last] as RegisterEntry;
-    const previous = last - booking.items.length;
-    let bits = (customers[customer] as number) & wanted;
-    const found = bits === wanted ? byCustomer : byGarment;
-    for (; last > previous && bits !== wanted; last -= 1) {
-      bits |= bitsOf(entries[last] as RegisterEntry) & wanted;
+    const entry = entries[last] as RegisterEntry;
+    const previous = last - entry.itemsInBooking;
+    const ofCustomer = customers[entry.customer] as number;
+    if (((ofCustomer | inGarments) & wanted) === wanted) {
+      let bits = ofCustomer;
+      for (; last > previous && bits !== wanted; last -= 1) {
+        bits |= garmentBits(entries[last] as RegisterEntry) & wanted;
+      }
+      if (bits === wanted && !(anyNamed && named.has(entry.booking))) {
+        (ofCustomer === wanted ? byCustomer : byGarment).push(entry.booking);
+      }
     }
-    if (bits === wanted && !(named.size > 0 && named.has(booking))) found.push(booking);
     last = previous;
   }
   return [byCustomer, byGarment];
@@ -49,8 +46,14 @@ export function searchBookings(
   const register = query === '' ? undefined : REGISTER.of(shop.bookings);
   const matching = register && matchQuery(shop, register, query);
   if (!register || !matching) return filterBookings(shop, filter, today);
-  const [byCustomer, byGarment] = matched(register, matching);
-  return numbered(register, matching)
+
+  const { entries } = register;
+  const [byCustomer, byGarment] = matched(
+    listsHistory(filter) ? entries : entries.filter((entry) => entry.active),
+    ABOUT_PEOPLE.test(searchWords(query)) ? { ...matching, inGarments: 0 } : matching,
+  );
+  return [...matching.named.keys()]
+    .filter((booking) => completes(matching, booking, entriesOf(register, booking)))
     .flatMap((booking) => narrowTo(filter, [booking], today))
     .concat(narrowTo(filter, byCustomer, today), narrowTo(filter, byGarment, today));
 }

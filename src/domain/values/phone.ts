@@ -7,6 +7,7 @@ const INDIAN_DIGITS = 10;
 const PUNCTUATION = /[\s().,/\-\u2010-\u2015\u2212]/g;
 const BETWEEN_PHONES = /\s*(?:[/\\,;|&،]|\bor\b|\band\b)\s*|\s+(?=\(?\+)/i;
 const FOREIGN_CODE = /^\(?(?:\+|00)(?!91)/;
+const STORED_PREFIX = /^(?:(?:\+|00?)?91(?=0?\d{10}$)0*|\+0*|0+)/;
 const WITH_TRUNK_ZERO = /^0[1-9]\d{9}$/;
 const INDIAN_MOBILE = /^[6-9]\d{9}$/;
 
@@ -17,7 +18,7 @@ export function cleanPhone(typed: string): string {
 
 /** What two ways of writing one number share: no +, Indian country code or leading zero. */
 export function phoneKey(phone: string): string {
-  return phone.replace(/^(?:(?:\+|00?)?91(?=0?\d{10}$))?\+?0*/, '');
+  return phone.replace(STORED_PREFIX, '');
 }
 
 export function digitCount(text: string): number {

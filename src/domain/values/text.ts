@@ -42,12 +42,21 @@ export function compareText(left: string, right: string): number {
   return left < right ? -1 : left > right ? 1 : 0;
 }
 
-/** Orders names as people do, with numbers by their value: Zip 6, Zip 8, Zip 10. */
-export function sortKey(text: string): string {
-  return fold(text).replace(
-    /(\d+)(\.\d+)?/g,
+const ANY_DIGIT = /\d/;
+const NUMBERS = /(\d+)(\.\d+)?/g;
+
+/** Pads its numbers, so that comparing it as text puts 8 before 10. */
+export function withNumbersByValue(text: string): string {
+  if (!ANY_DIGIT.test(text)) return text;
+  return text.replace(
+    NUMBERS,
     (_, whole: string, decimals = '') => whole.padStart(15, '0') + decimals,
   );
+}
+
+/** Orders names as people do: Zip 6, Zip 8, zip 10. */
+export function sortKey(text: string): string {
+  return withNumbersByValue(fold(text));
 }
 
 /** Keeps Urdu from pulling the numbers beside it into its own order. Other text is left as it is. */
