@@ -5,6 +5,7 @@ import { Button, ButtonRow } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Disclosure } from '@/components/Disclosure';
 import { StepperField } from '@/components/form/StepperField';
+import { Column, Row } from '@/components/layout';
 import { useScrolling } from '@/components/Scroller';
 import { Caption, Text } from '@/components/Text';
 import { isOneOff } from '@/domain/editor/oneOff';
@@ -19,6 +20,8 @@ import {
   type ItemPlace,
 } from '../editorContext';
 import { LineAmount } from '../LineAmount';
+import { ItemMeasurements, MeasurementsLine } from '../measurements/ItemMeasurements';
+import { MeasurementsButton } from '../measurements/MeasurementsButton';
 import { offerTitle } from '../offerTitle';
 import { Customisations } from './Customisations';
 import { GarmentField } from './GarmentField';
@@ -36,6 +39,7 @@ function ItemSummary({ id, position }: ItemPlace): ReactElement {
     <>
       <Text as="strong">{joinPresent([`Item ${position + 1}`, garment])}</Text>
       {detail !== '' && <Caption numberOfLines={2}>{detail}</Caption>}
+      <MeasurementsLine id={id} />
       <LineAmount list="items" lineId={id} explains />
     </>
   );
@@ -68,13 +72,21 @@ export function ItemCard({
 
   return (
     <Card ref={card}>
-      <Disclosure open={isOpen} onToggle={() => openItem(isOpen ? undefined : id, { show: true })}>
-        {isOpen ? (
-          <Text as="strong">Item {position + 1}</Text>
-        ) : (
-          <ItemSummary id={id} position={position} />
-        )}
-      </Disclosure>
+      <Row gap="gutter">
+        <Column fill>
+          <Disclosure
+            open={isOpen}
+            onToggle={() => openItem(isOpen ? undefined : id, { show: true })}
+          >
+            {isOpen ? (
+              <Text as="strong">Item {position + 1}</Text>
+            ) : (
+              <ItemSummary id={id} position={position} />
+            )}
+          </Disclosure>
+        </Column>
+        {isOpen && <MeasurementsButton id={id} position={position} />}
+      </Row>
       {isOpen && (
         <>
           <GarmentField id={id} position={position} />
@@ -89,6 +101,7 @@ export function ItemCard({
             <LineAmount list="items" lineId={id} />
           </StepperField>
           {given && <Caption>{`Already given: ${given}. This item cannot be removed.`}</Caption>}
+          <ItemMeasurements id={id} position={position} />
           <SuggestingField position={position} field="fabric" label="Fabric" />
           <SuggestingField position={position} field="design" label="Design" />
           <Customisations position={position} onGoToServices={onGoToServices} />
