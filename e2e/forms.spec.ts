@@ -42,6 +42,15 @@ test.describe('while a change is being written', () => {
     await app.sees('Paid ₹400');
   });
 
+  test('a status cannot be moved on twice', async ({ app }) => {
+    await app.tap('Bookings', /^Booking 1,/);
+    await app.slowNextSave();
+    await app.tap('Mark in progress');
+    await app.sees('Saving…');
+    await expect(app.button('Mark in progress')).toBeDisabled();
+    await app.offers('Mark ready');
+  });
+
   test('Back neither leaves a form nor calls it unsaved', async ({ app }) => {
     await app.tap('Customers', /^Asha Rao/, 'Edit');
     await app.type({ Notes: 'Prefers linen' });

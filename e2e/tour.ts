@@ -4,6 +4,7 @@ import type { App } from './app';
 import { tourBusyShop, tourEmptyShop } from './tours/basics';
 import { tourBooks } from './tours/books';
 import { tourEditorParts } from './tours/editor';
+import { tourMeasurements } from './tours/measurements';
 import { tourMoney } from './tours/money';
 import { tourPapers } from './tours/papers';
 
@@ -21,6 +22,7 @@ export const TOURS: Tour[] = [
   { name: 'a fresh install', visit: tourEmptyShop, freshInstall: true },
   { name: 'the counter', visit: tourBusyShop },
   { name: 'the editor', visit: tourEditorParts },
+  { name: 'measurements', visit: tourMeasurements },
   { name: 'money', visit: tourMoney },
   { name: 'the books', visit: tourBooks },
   { name: 'papers', visit: tourPapers },

@@ -8,10 +8,9 @@ import { useIsShort } from '@/components/KeyboardSpace';
 import { Column, Row } from '@/components/layout';
 import { ErrorText } from '@/components/Notice';
 import { Scroller } from '@/components/Scroller';
-import { HeldAnswers, HeldFields } from '@/components/Writing';
+import { HeldFields } from '@/components/Writing';
 import type { LeaveGuard } from '@/hooks/useLeaveGuard';
 import type { Saving } from '@/hooks/useSaveForm';
-import { space } from '@/theme/measures';
 
 import { PushedScreen } from './PushedScreen';
 
@@ -43,7 +42,7 @@ export function FormScreen(props: Props): ReactElement {
     <PushedScreen
       {...header}
       footer={
-        <HeldAnswers writing={saving.saving} style={styles.footer}>
+        <>
           <ErrorText message={saving.failure} />
           {isOneRow ? (
             <Row>
@@ -59,7 +58,7 @@ export function FormScreen(props: Props): ReactElement {
               </ButtonRow>
             </>
           )}
-        </HeldAnswers>
+        </>
       }
     >
       <HeldFields writing={saving.saving} style={styles.fields}>
@@ -78,6 +77,5 @@ export function FormScreen(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   fields: { flex: 1 },
-  footer: { gap: space.tight },
   besideSummary: { maxWidth: '36%' },
 });

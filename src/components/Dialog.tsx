@@ -13,9 +13,13 @@ import { AnsweredContext, HeldAnswers, HeldFields, useIsWriting } from './Writin
 
 const useOpenDialogs = create(() => ({ count: 0 }));
 
+export function useIsDialogOpen(): boolean {
+  return useOpenDialogs(({ count }) => count > 0);
+}
+
 /** Wraps the screens, and takes them from screen readers and the Tab key while a dialog is open. */
 export function BehindDialogs({ children }: { children: ReactNode }): ReactElement {
-  const covered = useOpenDialogs(({ count }) => count > 0);
+  const covered = useIsDialogOpen();
   return (
     <View collapsable={false} aria-hidden={covered} {...{ inert: covered }} style={styles.behind}>
       {children}

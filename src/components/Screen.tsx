@@ -5,10 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { lift, space } from '@/theme/measures';
 import { palette } from '@/theme/palette';
 
+import { useIsDialogOpen } from './Dialog';
 import { Header, type HeaderProps } from './Header';
 import { useIsShort } from './KeyboardSpace';
 import { centredColumn, Column } from './layout';
 import { useScene } from './scene';
+import { HeldAnswers, useIsWriting } from './Writing';
 
 export interface ScreenProps extends HeaderProps {
   /** Pinned under the header: a search field, tabs or chips. */
@@ -18,10 +20,29 @@ export interface ScreenProps extends HeaderProps {
   children: ReactNode;
 }
 
+function Footer({ children }: { children: ReactNode }): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const isShort = useIsShort();
+  const writing = useIsWriting();
+  // A dialog shows its own write.
+  const isCovered = useIsDialogOpen();
+  const isShown = Boolean(children);
+  return (
+    <View style={[isShown && styles.footer, { paddingBottom: bottom }]}>
+      <HeldAnswers
+        writing={writing && !isCovered}
+        style={isShown && [styles.footerContent, isShort && styles.tight]}
+      >
+        {children}
+      </HeldAnswers>
+    </View>
+  );
+}
+
 export function Screen({ controls, footer, children, ...header }: ScreenProps): ReactElement {
   useScene();
   const isShort = useIsShort();
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   return (
     <View
       role="main"
@@ -30,9 +51,7 @@ export function Screen({ controls, footer, children, ...header }: ScreenProps): 
       <Header {...header} />
       {controls && <View style={[styles.controls, isShort && styles.tight]}>{controls}</View>}
       <Column fill>{children}</Column>
-      <View style={[Boolean(footer) && styles.footer, { paddingBottom: bottom }]}>
-        {footer && <View style={[styles.footerContent, isShort && styles.tight]}>{footer}</View>}
-      </View>
+      <Footer>{footer}</Footer>
     </View>
   );
 }

@@ -48,18 +48,30 @@ export function HeldFields({ writing, style, children }: Props): ReactElement {
   );
 }
 
-/** The buttons of a form or dialog. During a write they are disabled, under a note that says why. */
+/** A write that ends sooner than this would only make the note flash. */
+const NOTE_AFTER_MS = 150;
+
+function SavingNote(): ReactElement | null {
+  const [isDue, setIsDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDue(true), NOTE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isDue ? (
+    <View style={[styles.above, styles.untouchable]}>
+      <Text as="chip" tone="card" role="status" aria-live="polite" style={styles.note}>
+        Saving…
+      </Text>
+    </View>
+  ) : null;
+}
+
+/** The pinned buttons of a screen or dialog. During a write they are disabled, under a note that says why. */
 export function HeldAnswers({ writing, style, children }: Props): ReactElement {
   return (
     <View style={style}>
       <AnsweredContext value={writing}>{children}</AnsweredContext>
-      {writing && (
-        <View style={[styles.above, styles.untouchable]}>
-          <Text as="chip" tone="card" role="status" aria-live="polite" style={styles.note}>
-            Saving…
-          </Text>
-        </View>
-      )}
+      {writing && <SavingNote />}
     </View>
   );
 }

@@ -13,6 +13,8 @@ export const ListScroller = forwardRef(function ListScroller(
     <ScrollView
       {...rest}
       ref={ref}
+      // So that a keyboard can scroll rows that hold no control.
+      tabIndex={0}
       onScroll={(event) => event.nativeEvent.layoutMeasurement.height > 0 && onScroll?.(event)}
     />
   );
