@@ -5,7 +5,7 @@ import { SmallShop } from 'testing/smallShop';
 import { searchCustomers } from './search';
 import { similarCustomers } from './similar';
 import { inNameOrder } from '../arrays/sorted';
-import { compareText, joinPresent, sortKey } from '../values/text';
+import { compareText, joinPresent, sortKey, unisolated } from '../values/text';
 
 function shopOf(...names: string[]) {
   const small = new SmallShop();
@@ -104,5 +104,6 @@ test('customers stay in order of name as they come, change and go', () => {
 
 test('Urdu keeps to itself in a line, and Latin text is left as it is', () => {
   expect(joinPresent(['زرینہ', '#7'])).toBe('\u200e\u2068زرینہ\u2069 · #7');
+  expect(unisolated(joinPresent(['زرینہ', '#7']))).toBe('زرینہ · #7');
   expect(joinPresent(['Asha', undefined, '2 pockets'])).toBe('Asha · 2 pockets');
 });

@@ -65,6 +65,11 @@ export function isolated(text: string): string {
   return RIGHT_TO_LEFT.test(text) ? `\u200e\u2068${text}\u2069` : text;
 }
 
+/** For words that are spoken, or compared with what is spoken, where direction means nothing. */
+export function unisolated(text: string): string {
+  return text.replace(/\u200e\u2068|\u2069/g, '');
+}
+
 /** The parts that are present, as one line to show: "White cotton · Slim fit". */
 export function joinPresent(parts: (string | false | undefined)[], separator = ' · '): string {
   const present = parts.filter((part): part is string => Boolean(part));
