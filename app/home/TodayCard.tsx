@@ -13,6 +13,7 @@ import { joinPresent } from '@/domain/values/text';
 import { useIsWhole, useMoney, useShop, useToday } from '@/hooks/useStores';
 
 import { useRoutes } from '../routes';
+import { useBackupRow } from './BackupRow';
 
 const MOST_TRIALS_SHOWN = 3;
 
@@ -44,6 +45,7 @@ export function TodayCard(): ReactElement {
   const money = useMoney();
   const routes = useRoutes();
   const trials = filterBookings(shop, 'TrialsToday', today);
+  const backupRow = useBackupRow();
   return (
     <EdgeCard>
       <Divided>
@@ -70,6 +72,7 @@ export function TodayCard(): ReactElement {
           figure={isWhole ? money(owedToShop(shop).handedOver) : NOT_YET}
           onPress={() => routes.navigate('Customers', { owing: 'handedOver' })}
         />
+        {backupRow}
       </Divided>
     </EdgeCard>
   );
