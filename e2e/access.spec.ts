@@ -16,7 +16,7 @@ function shopWithLongNames() {
     ...shop,
     settings: { ...shop.settings, shopName: LONG_NAME },
     customers: renamed(shop.customers, (position) => position % 2 === 0),
-    garmentTypes: renamed(shop.garmentTypes, (position) => position === 1),
+    garmentTypes: renamed(shop.garmentTypes, (position) => position === 2),
     stitchingPackages: renamed(shop.stitchingPackages, (position) => position === 1),
     extraServices: renamed(shop.extraServices, (position) => position === 1),
     products: renamed(shop.products, () => true).map((product) => ({

@@ -11,7 +11,7 @@ interface Props extends TextProps {
 
 export function Text({ as = 'body', tone = 'ink', style, ...rest }: Props): ReactElement {
   return (
-    <NativeText {...rest} style={[styles.shrinks, styles[as], { color: palette[tone] }, style]} />
+    <NativeText {...rest} style={[styles.text, styles[as], { color: palette[tone] }, style]} />
   );
 }
 
@@ -31,5 +31,6 @@ export function Heading(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   ...lettering,
-  shrinks: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  // Left to itself, a name in Urdu would go to the far side, away from its label and its phone.
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%', textAlign: 'left' },
 });
