@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { unisolated } from '@/domain/values/text';
 import { palette } from '@/theme/palette';
 
 import { KEEP_FOCUS, noteTap } from './TapShield';
@@ -42,7 +43,7 @@ export function Tappable(props: TappableProps): ReactElement {
       borderless
       role={checked === undefined ? 'button' : 'switch'}
       aria-checked={checked}
-      aria-label={label}
+      aria-label={label && unisolated(label)}
       accessibilityHint={hint}
       aria-expanded={expanded}
       // A phone reads the state, and a browser the attribute.
