@@ -35,9 +35,9 @@ test('a payment is cash today unless told otherwise, and is never dated ahead', 
   await app.type({ Date: '2027-03-08' });
   await app.sees(/^That is before the booking was made, on 10 Mar 2027/);
   await app.tap('Save payment');
-  await app.sees('UPI · 8 Mar 2027', 'Paid ₹200');
+  await app.sees('8 Mar 2027 · UPI', 'Paid ₹200');
   await app.tap('Correct payment of ₹200', 'Other', 'Save payment');
-  await app.sees('Other · 8 Mar 2027');
+  await app.sees('8 Mar 2027 · Other');
 });
 
 test('a return stays within what is held, and holds the payment up', async ({ app }) => {
@@ -132,6 +132,15 @@ test('Slip is in sight on a small phone, however long the notes', async ({ app, 
   await app.import(small.shop);
   await app.tap('Bookings', /^Booking 1,/);
   await expect(app.button('Slip')).toBeInViewport({ ratio: 1 });
+});
+
+test('an order from the old book shows its bill number and its real day', async ({ app, page }) => {
+  const small = new SmallShop();
+  small.book({ bookedOn: '2027-02-22', oldBillNumber: 'B-17', stage: 'Ready' });
+  await app.import(small.shop);
+  await app.tap('Bookings', /^Booking 1,/);
+  await app.sees('Old bill B-17', 'Mon, 22 Feb 2027');
+  await expect(page.getByRole('listitem').first()).toHaveText('Booked22 Feb 2027');
 });
 
 test('of 200 payments, the latest show until the rest are asked for', async ({ app }) => {

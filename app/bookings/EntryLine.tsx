@@ -18,7 +18,7 @@ export function EntryLine({ entry }: { entry: MoneyEntry }): ReactElement {
       <Text as="amount" tone={kind === 'return' ? 'amber' : 'ink'}>
         {kind === 'return' ? `${money(amount)} returned` : money(amount)}
       </Text>
-      <Caption>{joinPresent([methodLabel(method), when, remark])}</Caption>
+      <Caption>{joinPresent([when, methodLabel(method), remark])}</Caption>
     </Column>
   );
 }

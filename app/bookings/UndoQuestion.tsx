@@ -16,7 +16,7 @@ import { useMoney, useShop, useStores } from '@/hooks/useStores';
 
 import { sumInWords } from './sumInWords';
 
-// A toast's Undo can be tapped after its screen has gone, so the question belongs to no screen.
+// A toast's Undo outlives the dialog that offered it, so the question is kept apart from them all.
 const useAsked = create<{ asked?: Booking }>(() => ({}));
 
 function close(): void {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { STATUS_LABELS, type TimelineStep } from '@/domain/bookings/status';
-import { formatInstant } from '@/domain/values/dates';
+import { formatDay, formatInstant } from '@/domain/values/dates';
 import { corner, space } from '@/theme/measures';
 import { palette } from '@/theme/palette';
 
@@ -11,10 +11,16 @@ import { Caption, Text } from './Text';
 
 const STAGE_TONES = { done: 'ink', current: 'bronze', future: 'softInk' } as const;
 
+function whenOf({ passedOver, bookedOn }: TimelineStep, at: string): string {
+  if (passedOver) return 'Passed over';
+  return bookedOn ? formatDay(bookedOn) : formatInstant(at);
+}
+
 export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactElement {
   return (
     <View role="list" aria-label="Status history">
-      {steps.map(({ status, stage, at, byUndo, passedOver }, position) => {
+      {steps.map((step, position) => {
+        const { status, stage, byUndo, passedOver } = step;
         const isLast = position === steps.length - 1;
         return (
           <Row key={position} role="listitem" gap="between" style={styles.step}>
@@ -26,9 +32,7 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactEl
               <Text as={stage === 'future' ? 'body' : 'strong'} tone={STAGE_TONES[stage]}>
                 {byUndo ? `Back to ${STATUS_LABELS[status]}` : STATUS_LABELS[status]}
               </Text>
-              {at !== undefined && (
-                <Caption>{passedOver ? 'Passed over' : formatInstant(at)}</Caption>
-              )}
+              {step.at !== undefined && <Caption>{whenOf(step, step.at)}</Caption>}
             </Column>
           </Row>
         );

@@ -60,7 +60,7 @@ export function OverviewCard({ booking }: { booking: Booking }): ReactElement {
           <MenuRow
             icon="message"
             title="Ready message"
-            hint="Tell the customer that it can be collected"
+            hint="Ask the customer to collect"
             onPress={() => routes.navigate('Paper', { kind: 'ready', bookingId: booking.id })}
           />
         )}

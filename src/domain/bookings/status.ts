@@ -40,13 +40,16 @@ export function stagesAhead(status: Status): Status[] {
 export interface TimelineStep extends Partial<StatusChange> {
   status: Status;
   stage: 'done' | 'current' | 'future';
+  /** On the first step of an order from the old book, which was taken before it was entered. */
+  bookedOn?: Day;
 }
 
 /** Every change so far, then the steps still to come. */
-export function timelineOf({ status, statusHistory }: Booking): TimelineStep[] {
+export function timelineOf({ status, statusHistory, bookedOn }: Booking): TimelineStep[] {
   return [
     ...statusHistory.map((change, position): TimelineStep => ({
       ...change,
+      bookedOn: position === 0 ? bookedOn : undefined,
       stage: position === statusHistory.length - 1 ? 'current' : 'done',
     })),
     ...stagesAhead(status).map((ahead): TimelineStep => ({ status: ahead, stage: 'future' })),
