@@ -1,3 +1,4 @@
+import { piecesWithShop, withPiecesGiven } from '@/domain/bookings/pieces';
 import { applyChange } from '@/domain/integrity/applyChange';
 import type { Change, Shop } from '@/domain/shop/shop';
 import type { AppStores } from '@/stores/appStores';
@@ -9,14 +10,33 @@ import { TODAY } from './smallShop';
 
 export type Action = (stores: AppStores) => Promise<void>;
 
-/** Two pages of bookings, and one of each record that nothing uses, so that it can be deleted. */
+/** Only a shop of some weeks has closed bookings, and the schedules need one that is small. */
+function thinned(shop: Shop): Shop {
+  const bookings = shop.bookings.filter(({ number }) => number % 7 === 0);
+  const customerIds = new Set(bookings.map(({ customerId }) => customerId));
+  return {
+    ...shop,
+    bookings,
+    customers: shop.customers.filter(({ id }) => customerIds.has(id)),
+    measurementSets: shop.measurementSets
+      .filter(({ customerId }) => customerIds.has(customerId))
+      .slice(0, 20),
+  };
+}
+
+/** Pages of open and closed bookings, some partly given, and one deletable record of each kind. */
 function startingShop(): Shop {
-  const shop = generateShop(70, 1, TODAY);
+  const shop = thinned(generateShop(300, 1, TODAY));
   const { uuid } = seededRandom(2);
   const withSpare = <Entry>(list: readonly Entry[]) => [...list, { ...list[0]!, id: uuid() }];
   const { customers, garmentTypes, stitchingPackages, extraServices } = shop;
   return {
     ...shop,
+    bookings: shop.bookings.map((booking) =>
+      booking.status === 'InProgress' && booking.items.length > 1
+        ? withPiecesGiven(booking, piecesWithShop(booking).slice(1), 1)
+        : booking,
+    ),
     customers: withSpare(customers),
     garmentTypes: withSpare(garmentTypes),
     stitchingPackages: withSpare(stitchingPackages),
@@ -25,7 +45,7 @@ function startingShop(): Shop {
 }
 
 export const START = startingShop();
-export const IMPORTED = generateShop(75, 3, TODAY);
+export const IMPORTED = generateShop(20, 3, TODAY);
 
 /** The first random form of this action that the rules accept. */
 function accepted(name: string): Change {

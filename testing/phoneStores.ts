@@ -114,3 +114,9 @@ export function iosStore(disk: Disk, run: Run): KeyValueStore {
     keys: async () => [...manifest.keys()],
   };
 }
+
+export const BACK_ENDS = [
+  ['Android', androidStore],
+  ['iOS', iosStore],
+  ['a browser', browserStore],
+] as const;

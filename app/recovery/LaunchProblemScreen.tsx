@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
+import { ProgressDialog } from '@/components/ProgressDialog';
 import { Screen } from '@/components/Screen';
 import { Scroller } from '@/components/Scroller';
 import type { Phase } from '@/stores/launchStore';
@@ -24,7 +25,7 @@ const EXPLANATIONS = {
   },
   wiped: {
     title: 'Your records are missing',
-    line: 'This app has been used here before, but its storage is now empty. Nothing has been changed.',
+    line: "The app has been used before, but its storage is now empty. A phone's own backup does not hold these records, so on a new or restored phone, import a file that you exported.",
   },
   newer: {
     title: 'These records need a newer app',
@@ -34,6 +35,13 @@ const EXPLANATIONS = {
 
 /** Shown in place of the app when the shop cannot be opened. It writes nothing by itself. */
 export function LaunchProblemScreen({ phase }: { phase: Problem }): ReactElement {
+  if (phase.name === 'checking') {
+    return (
+      <Screen title="Garment Shop Records">
+        <ProgressDialog title="Checking your records" percent={phase.percent} />
+      </Screen>
+    );
+  }
   return (
     <Screen title="Garment Shop Records">
       <Scroller>
@@ -42,7 +50,7 @@ export function LaunchProblemScreen({ phase }: { phase: Problem }): ReactElement
           {...EXPLANATIONS[phase.name === 'recovery' ? phase.problem : phase.name]}
         />
         {phase.name === 'storageUnavailable' && <TryAgain />}
-        {phase.name === 'recovery' && <RecoveryChoices safetyCopy={phase.safetyCopy} />}
+        {phase.name === 'recovery' && <RecoveryChoices damage={phase.damage} />}
       </Scroller>
     </Screen>
   );

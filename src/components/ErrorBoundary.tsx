@@ -1,31 +1,25 @@
 import { Component, type ReactNode } from 'react';
 
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
-import { Screen } from './Screen';
-import { Scroller } from './Scroller';
+interface Props {
+  /** `retry` draws the children afresh. */
+  fallback: (retry: () => void) => ReactNode;
+  onError: (error: unknown) => void;
+  children: ReactNode;
+}
 
-export class ErrorBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
+export class ErrorBoundary extends Component<Props, { failed: boolean }> {
   override state = { failed: false };
 
   static getDerivedStateFromError(): { failed: boolean } {
     return { failed: true };
   }
 
+  override componentDidCatch(error: unknown): void {
+    this.props.onError(error);
+  }
+
   override render(): ReactNode {
-    if (!this.state.failed) return this.props.children;
-    return (
-      <Screen title="Garment Shop Records">
-        <Scroller>
-          <EmptyState
-            icon="problem"
-            title="This screen stopped working"
-            line="Your saved records are not affected."
-          >
-            <Button title="Go to Home" onPress={() => this.setState({ failed: false })} />
-          </EmptyState>
-        </Scroller>
-      </Screen>
-    );
+    const { fallback, children } = this.props;
+    return this.state.failed ? fallback(() => this.setState({ failed: false })) : children;
   }
 }

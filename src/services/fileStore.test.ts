@@ -1,12 +1,17 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { disk } from 'testing/fakeFileSystem';
 
 import { fileStore } from './fileStore';
 
-const store = fileStore(new Directory(Paths.document, 'copy'));
+const newStore = () => fileStore(new Directory(Paths.document, 'copy'));
+let store = newStore();
 
-beforeEach(disk.reset);
+beforeEach(() => {
+  disk.reset();
+  jest.restoreAllMocks();
+  store = newStore();
+});
 
 /** True if the write finished before the kill. */
 async function writeKilledAt(step: number, value: string): Promise<boolean> {
@@ -53,4 +58,28 @@ test('two writes, each killed at any step, always leave a whole value', async ()
     }
   }
   expect(finishes.size).toBe(2);
+});
+
+test('it lists its folder once', async () => {
+  await store.keys();
+  const list = jest.spyOn(Directory.prototype, 'list');
+  await store.write('root', 'one');
+  await store.write('bookings:1', 'two');
+  await store.remove(['root']);
+  expect(await store.keys()).toEqual(['bookings:1']);
+  expect(list).not.toHaveBeenCalled();
+});
+
+test('a value stays as it was if the disk is nearly full, or takes only part of the next', async () => {
+  await store.write('root', 'old');
+  const write = jest.spyOn(File.prototype, 'write');
+  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValueOnce(5_000);
+  await expect(store.write('root', 'new')).rejects.toThrow('The disk is full');
+  expect(write).not.toHaveBeenCalled();
+
+  write.mockImplementation(function (this: File) {
+    disk.files.set(this.uri, '');
+  });
+  await expect(store.write('root', 'new')).rejects.toThrow('differs');
+  expect(await store.read(['root'])).toEqual(['old']);
 });

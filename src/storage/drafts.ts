@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { FORMAT, upgradeDraft } from '@/domain/upgrades/upgrades';
 
-import { overwriteSafely } from './root';
+import { overwriteSafely } from './keyValueStore';
 
 const storedSchema = z.object({ version: z.int(), drafts: z.array(z.unknown()) });
 

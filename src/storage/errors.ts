@@ -1,3 +1,4 @@
+import type { Damage } from '@/domain/salvage/losses';
 import { Refusal } from '@/domain/shop/refusal';
 
 export class SaveFailure extends Refusal {
@@ -6,10 +7,11 @@ export class SaveFailure extends Refusal {
   }
 }
 
-export type StoreProblem = 'unreadable' | 'wiped' | 'newer';
+export class NewerStore extends Error {}
 
-export class UnusableStore extends Error {
-  constructor(readonly problem: StoreProblem) {
-    super(`The stored records are ${problem}`);
+/** Part of the shop is lost, or may be. The repository holds the rest until the user chooses. */
+export class DamagedStore extends Refusal {
+  constructor(readonly damage: Damage) {
+    super('Some of your records could not be read');
   }
 }

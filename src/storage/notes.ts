@@ -1,7 +1,6 @@
-import type { KeyValueStore } from './keyValueStore';
-import { overwriteSafely } from './root';
-
-const PREFIX = 'note:';
+import { NOTE_PREFIX } from './keys';
+import { overwriteSafely, type KeyValueStore } from './keyValueStore';
+import { parseOrUndefined } from './seal';
 
 /**
  * Small facts about this device, kept beside the records. They are in no backup, and neither an
@@ -14,23 +13,15 @@ export interface DeviceNotes {
   write: (name: string, value: unknown) => Promise<void>;
 }
 
-export function isNoteKey(key: string): boolean {
-  return key.startsWith(PREFIX);
-}
-
 export function createNotes(store: KeyValueStore): DeviceNotes {
   return {
     read: async (name) => {
-      const [text] = await store.read([PREFIX + name]);
-      try {
-        return JSON.parse(text ?? '');
-      } catch {
-        return undefined;
-      }
+      const [text] = await store.read([NOTE_PREFIX + name]);
+      return parseOrUndefined(text ?? undefined);
     },
     write: (name, value) =>
       value === undefined
-        ? store.remove([PREFIX + name])
-        : store.write(PREFIX + name, overwriteSafely(JSON.stringify(value))),
+        ? store.remove([NOTE_PREFIX + name])
+        : store.write(NOTE_PREFIX + name, overwriteSafely(JSON.stringify(value))),
   };
 }

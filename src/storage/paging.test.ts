@@ -1,53 +1,90 @@
 import * as fc from 'fast-check';
 
-import { PAGE_LIMIT, planPages } from './paging';
-import type { Page } from './root';
+import { planPages } from './paging';
+import type { Page } from './shelves';
+
+const LIMIT = 1_000;
 
 interface Sized {
   id: string;
+  number?: number;
   text: string;
 }
 
-test('after any edits the pages hold the records in order, within the limit', () => {
-  const edit = fc.record({
-    kind: fc.constantFrom('add', 'add', 'change', 'delete', 'insert'),
-    at: fc.nat(),
-    size: fc.nat(40_000),
+/** Plans a save, checks what every save must keep true, and gives the pages and how many were new. */
+function saved(pages: Page[], records: Sized[]): [Page[], number] {
+  let written = 0;
+  const next = [...planPages(pages, records, LIMIT)].map((page) => {
+    if (!('json' in page)) return page;
+    const { json, ...rest } = page;
+    expect(JSON.parse(json)).toEqual(page.records);
+    expect(json.length).toBeLessThanOrEqual(LIMIT + 1);
+    written += 1;
+    return { ...rest, key: 'written' };
   });
-  fc.assert(
-    fc.property(
-      fc.array(fc.array(edit, { minLength: 1, maxLength: 4 }), { maxLength: 25, size: 'max' }),
-      (saves) => {
-        const texts = new Map<string, string>();
-        let pages: Page[] = [];
-        let records: Sized[] = [];
-        let made = 0;
+  expect(next.flatMap((page) => page.records)).toEqual(records);
+  const ranks = next.map(({ rank }) => rank);
+  expect(ranks).toEqual([...new Set(ranks)].sort((left, right) => left - right));
+  return [next, written];
+}
 
-        for (const edits of saves) {
-          const next = [...records];
+test.each([true, false])(
+  'after any edits the pages hold the records in order, and one edit stays local (numbered: %s)',
+  (numbered) => {
+    const edit = fc.record({
+      kind: fc.constantFrom('add', 'add', 'change', 'delete', 'insert'),
+      at: fc.nat(),
+      size: fc.nat(300),
+    });
+    const saves = fc.array(fc.array(edit, { minLength: 1, maxLength: 3 }), {
+      maxLength: 60,
+      size: 'max',
+    });
+    fc.assert(
+      fc.property(saves, (all) => {
+        let pages: Page[] = [];
+        const records: Sized[] = [];
+        let made = 0;
+        for (const edits of all) {
           for (const { kind, at, size } of edits) {
-            const position = at % (next.length || 1);
-            const record = { id: `r${(made += 1)}`, text: 'x'.repeat(size) };
-            if (kind === 'add') next.push(record);
-            else if (kind === 'insert') next.splice(position, 0, record);
-            else if (kind === 'delete') next.splice(position, 1);
-            else if (next[position]) next[position] = { ...record, id: next[position].id };
+            const position = kind === 'add' ? records.length : at % (records.length || 1);
+            const low = records[position - 1]?.number ?? 0;
+            const number = (low + (records[position]?.number ?? low + 2)) / 2;
+            const text = 'x'.repeat(size);
+            if (kind === 'delete') records.splice(position, 1);
+            else if (kind === 'change' && records[position])
+              records[position] = { ...records[position], text };
+            else
+              records.splice(position, 0, {
+                id: `r${(made += 1)}`,
+                text,
+                ...(numbered && { number }),
+              });
           }
-          const planned = [...planPages(pages, records, next)];
-          if (edits.length === 1 && edits[0]!.kind !== 'insert') {
-            expect(pages.filter((page) => !planned.includes(page)).length).toBeLessThanOrEqual(1);
+          const [next, written] = saved(pages, [...records]);
+          if (
+            edits.length === 1 &&
+            (numbered || (edits[0]!.kind !== 'insert' && pages.length > 0))
+          ) {
+            expect(written).toBeLessThanOrEqual(2);
           }
-          pages = planned.map((page) => {
-            if ('key' in page) return page;
-            expect(page.text.length).toBeLessThanOrEqual(PAGE_LIMIT + 1);
-            texts.set(`p${texts.size}`, page.text);
-            return { key: `p${texts.size - 1}`, records: page.records };
-          });
-          records = next;
-          expect(pages.flatMap(({ key }) => JSON.parse(texts.get(key)!))).toEqual(records);
+          pages = next;
         }
-      },
-    ),
-    { seed: 5, numRuns: 40 },
-  );
+      }),
+      { seed: 5, numRuns: 60 },
+    );
+  },
+);
+
+test('the few orders that stay open for ever share pages', () => {
+  let pages: Page[] = [];
+  let open: Sized[] = [];
+  for (let number = 1; number <= 1_000; number += 1) {
+    [pages] = saved(pages, (open = [...open, { id: `b${number}`, number, text: 'x'.repeat(50) }]));
+    const closing = number - 40;
+    if (closing % 50 !== 0)
+      [pages] = saved(pages, (open = open.filter((each) => each.number !== closing)));
+  }
+  expect(open).toHaveLength(59);
+  expect(pages.length).toBeLessThanOrEqual(10);
 });

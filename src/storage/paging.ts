@@ -1,69 +1,119 @@
-import type { Page } from './root';
+import type { Page, Shelf, StoredRecord } from './shelves';
 
-/** In characters. Two full pages and the root keep one save under 300 KB. */
-export const PAGE_LIMIT = 110_000;
-/** A split leaves room, since the bookings on a page go on gaining payments and statuses. */
-const SPLIT_AT = PAGE_LIMIT * 0.75;
-
-interface Identified {
-  id: string;
+/**
+ * In characters. A save writes the root and a page for each record that it changes, so pages are
+ * small. The root lists every page, so those of the longest shelf are less so.
+ */
+export function pageLimit(shelf: Shelf): number {
+  return shelf === 'bookings' ? 60_000 : 36_000;
 }
 
-/** A page that stays as it is stored, or the text of one to write. */
-export type PlannedPage = Page | { text: string; records: number };
+/** A split leaves room, since the records on a page go on growing. */
+const SPLIT_SHARE = 0.8;
 
-function* newPages(records: readonly Identified[]): Generator<PlannedPage> {
-  const waiting: string[] = [];
-  let size = 0;
+/** A page to write, with its records as the text of a JSON array. */
+export interface NewPage extends Page {
+  json: string;
+}
 
-  function take(most: number): PlannedPage {
-    let taken = 0;
+interface Span {
+  rank: number;
+  /** The rank of the page that follows, if one does. */
+  below: number | undefined;
+}
+
+function* cutPages(
+  records: readonly StoredRecord[],
+  limit: number,
+  span: Span,
+): Generator<NewPage> {
+  const lines: string[] = [];
+  let { rank } = span;
+  let start = 0;
+  let waiting = 0;
+
+  function take(most: number): NewPage {
+    let size = 0;
     let count = 0;
-    for (const line of waiting) {
-      if (count > 0 && taken + line.length + 1 > most) break;
-      taken += line.length + 1;
+    for (const line of lines) {
+      if (count > 0 && size + line.length + 1 > most) break;
+      size += line.length + 1;
       count += 1;
     }
-    size -= taken;
-    return { text: `[${waiting.splice(0, count).join(',')}]`, records: count };
+    const json = `[${lines.splice(0, count).join(',')}]`;
+    const page = { rank, size, records: records.slice(start, start + count), json };
+    rank = span.below === undefined ? rank + 1 : (rank + span.below) / 2;
+    start += count;
+    waiting -= size;
+    return page;
   }
 
   for (const record of records) {
     const line = JSON.stringify(record);
-    waiting.push(line);
-    size += line.length + 1;
-    while (size > PAGE_LIMIT) yield take(SPLIT_AT);
+    lines.push(line);
+    waiting += line.length + 1;
+    while (waiting > limit) yield take(limit * SPLIT_SHARE);
   }
-  if (waiting.length > 0) yield take(PAGE_LIMIT);
+  if (lines.length > 0) yield take(limit);
+}
+
+/** Where the records from `start` on stop being this page's, or undefined if it is unchanged. */
+function changedUpTo(
+  page: Page,
+  next: Page | undefined,
+  records: readonly StoredRecord[],
+  start: number,
+): number | undefined {
+  const nextNumber = next?.records[0]?.number ?? 0;
+  const joins = (record: StoredRecord | undefined): boolean =>
+    record !== undefined && (!next || (record.number ?? Infinity) < nextNumber);
+
+  const own = page.records;
+  let end = start;
+  while (end - start < own.length && own[end - start] === records[end]) end += 1;
+  if (page.key && end - start === own.length && !joins(records[end])) return undefined;
+
+  const ids = new Set(own.map(({ id }) => id));
+  while (joins(records[end]) || ids.has(records[end]?.id ?? '')) end += 1;
+  return end;
 }
 
 /**
- * The pages of `after`, given those that hold `before`. A record keeps its page and new records join
- * the last one, so a change to one record rewrites one page.
+ * The pages for these records, given those that are stored. A record keeps its page, a booking joins
+ * the page of its number and any other new record the last, so one change rewrites one page.
  */
 export function* planPages(
   pages: readonly Page[],
-  before: readonly Identified[],
-  after: readonly Identified[],
-): Generator<PlannedPage> {
-  let from = 0;
-  let to = 0;
-  for (const page of pages) {
-    const isLast = page === pages.at(-1);
-    const end = from + page.records;
-    let same = 0;
-    while (from + same < end && before[from + same] === after[to + same]) same += 1;
-
-    if (same === page.records && (!isLast || to + same === after.length)) {
-      yield page;
-      to += same;
-    } else if (!isLast) {
-      const ids = new Set(before.slice(from, end).map(({ id }) => id));
-      const start = to;
-      while (ids.has(after[to]?.id ?? '')) to += 1;
-      yield* newPages(after.slice(start, to));
+  records: readonly StoredRecord[],
+  limit: number,
+): Generator<Page | NewPage> {
+  if (pages.length === 0) yield* cutPages(records, limit, { rank: 0, below: undefined });
+  // Held back, since the next page may have shrunk enough to join it.
+  let kept: Page | undefined;
+  let start = 0;
+  for (const [position, page] of pages.entries()) {
+    const next = pages[position + 1];
+    const end = changedUpTo(page, next, records, start);
+    if (end === undefined) {
+      if (kept) yield kept;
+      kept = page;
+      start += page.records.length;
+      continue;
     }
-    from = end;
+    const changed = records.slice(start, end);
+    // Without this, each order that is never collected would in time have a page to itself.
+    const joined =
+      changed.length > 0 &&
+      changed.length < page.records.length &&
+      kept &&
+      kept.size + JSON.stringify(changed).length <= limit * SPLIT_SHARE
+        ? kept
+        : undefined;
+    if (kept && !joined) yield kept;
+    const span = { rank: (joined ?? page).rank, below: next?.rank };
+    yield* cutPages((joined?.records ?? []).concat(changed), limit, span);
+    kept = undefined;
+    start = end;
   }
-  yield* newPages(after.slice(to));
+  if (kept) yield kept;
 }

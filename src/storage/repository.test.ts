@@ -1,22 +1,29 @@
 import { readFileSync } from 'node:fs';
 
 import { saveBooking } from '@/domain/editor/save';
+import { cancelBooking } from '@/domain/flow/moves';
 import { saveEntry } from '@/domain/money/entries';
+import { frozenFormat1Store } from 'testing/format1Store';
 import { generateShop } from 'testing/generateShop';
 import { androidStore, bytesOn, copyOfDisk, Run } from 'testing/phoneStores';
 import { SmallShop, TODAY } from 'testing/smallShop';
-import { TestDevice } from 'testing/testDevice';
+import { noProgress, TestDevice } from 'testing/testDevice';
 
 import { memoryMarker, memoryStore } from './memoryStore';
-import { createRepository } from './repository';
+import { createRepository, type Repository } from './repository';
 
 function repositoryOn(device: TestDevice<any>) {
   return createRepository(device.place, device.services());
 }
 
+async function load(repository: Repository) {
+  const { shop, readHistory } = await repository.open(noProgress);
+  return (await readHistory?.(noProgress)) ?? shop;
+}
+
 test('a first launch seeds garment types and settings, once', async () => {
   const device = new TestDevice();
-  const first = await repositoryOn(device).load();
+  const first = await load(repositoryOn(device));
   expect(first.garmentTypes.map(({ name }) => name)).toEqual([
     'Shirt',
     'Trouser',
@@ -25,16 +32,12 @@ test('a first launch seeds garment types and settings, once', async () => {
     'Other',
   ]);
   expect(first.settings).toMatchObject({ currencySymbol: '₹', nextBookingNumber: 1 });
-  expect(device.store.values.get('schemaVersion')).toBe('2');
-  expect(await repositoryOn(device).load()).toEqual(first);
+  expect(await load(repositoryOn(device))).toEqual(first);
 });
 
 test('the frozen version 1 store opens whole, with its draft', async () => {
-  const values = new Map<string, string>(
-    Object.entries(JSON.parse(readFileSync('fixtures/store-v1.json', 'utf8'))),
-  );
   const backup = JSON.parse(readFileSync('fixtures/backup-v1.json', 'utf8'));
-  const { shop, draft } = await new TestDevice(memoryStore(values), {
+  const { shop, draft } = await new TestDevice(memoryStore(frozenFormat1Store()), {
     marker: memoryMarker(true),
   }).launch();
   expect({
@@ -57,9 +60,9 @@ test('in a large shop on Android every value can be read, and a save writes unde
   expect(bytesOn(disk)).toBeGreaterThan(4_000_000);
 
   const repository = repositoryOn(device);
-  small.shop = await repository.load();
+  small.shop = await load(repository);
   const { id: packageId, garmentTypeId } = small.shop.stitchingPackages[0]!;
-  const newCustomer = { name: 'Leela', phone: '9811122333' };
+  const newCustomer = { name: 'Leela', phone: '9811122333', altPhone: '' };
   const booking = small.form({
     customerId: '',
     addingCustomer: true,
@@ -71,6 +74,7 @@ test('in a large shop on Android every value can be read, and a save writes unde
   for (const change of [
     saveBooking(booking),
     saveEntry(small.shop.bookings[700]!.id, { kind: 'payment', id: small.newId(), amount: 1 }),
+    cancelBooking(small.shop.bookings.find(({ status }) => status === 'Ready')!.id, 'Ready'),
   ]) {
     const write = jest.spyOn(device.store, 'write').mockClear();
     await repository.save(small.apply(change));
@@ -78,7 +82,7 @@ test('in a large shop on Android every value can be read, and a save writes unde
       write.mock.calls.reduce((sum, [, value]) => sum + Buffer.byteLength(value), 0),
     ).toBeLessThan(300_000);
   }
-  expect(JSON.stringify((await repositoryOn(device).load()).bookings)).toBe(
+  expect(JSON.stringify((await load(repositoryOn(device))).bookings)).toBe(
     JSON.stringify(small.shop.bookings),
   );
 });
@@ -128,11 +132,12 @@ test('the largest booking that the limits allow stays under 1 MB', async () => {
 test('an import that overfills the store gives its room back', async () => {
   const disk = copyOfDisk();
   const repository = repositoryOn(new TestDevice(androidStore(disk, new Run(), 300_000)));
-  await repository.load();
+  await load(repository);
   const before = copyOfDisk(disk);
   await expect(repository.replace(generateShop(400, 1, TODAY))).rejects.toThrow(
     'Could not save — storage full or unavailable',
   );
+  disk.values.delete('note:problems');
   expect(disk).toEqual(before);
 });
 
@@ -145,5 +150,5 @@ test('a store that vanishes under a running app is written again from memory', a
   small.book();
   await repository.save(small.shop);
   await repository.tidy();
-  expect(await repositoryOn(device).load()).toEqual(small.shop);
+  expect(await load(repositoryOn(device))).toEqual(small.shop);
 });

@@ -1,36 +1,65 @@
 import type { OnProgress } from '@/domain/shop/progress';
-import { newShop, type Shop } from '@/domain/shop/shop';
+import { contextAt, newShop, type Shop } from '@/domain/shop/shop';
 import { FORMAT } from '@/domain/upgrades/upgrades';
 
-import { bestEffort } from './bestEffort';
+import { createDamagedTexts } from './damagedTexts';
 import { decodeDrafts, encodeDrafts } from './drafts';
-import { SaveFailure, UnusableStore } from './errors';
-import type { StoragePlace } from './keyValueStore';
-import { createNotes, isNoteKey, type DeviceNotes } from './notes';
+import { DamagedStore } from './errors';
+import { examine, type Held } from './examine';
+import { DRAFT_PREFIX, ROOT_KEY, VERSION_KEY } from './keys';
+import { readWhatCanBe, type StoragePlace } from './keyValueStore';
+import { createLedger } from './ledger';
+import { createNotes, type DeviceNotes } from './notes';
 import { createProblemLog, type ProblemLog } from './problemLog';
-import { readShop, type Stored } from './readShop';
-import { draftKeyOf, encodeRoot, pageKeysOf, ROOT_KEY, VERSION_KEY, type Root } from './root';
-import { createSafetyCopy, type SafetyCopy } from './safetyCopy';
-import { writePages } from './writePages';
+import { readShelves } from './readPages';
+import { keysListedIn, type Root } from './root';
+import { createSafetyCopy } from './safetyCopy';
+import { unseal } from './seal';
+import {
+  EMPTY_LAYOUT,
+  HISTORY,
+  IN_HAND,
+  isAllWritten,
+  SHELVES,
+  shopInHand,
+  withHistory,
+  withoutKeys,
+} from './shelves';
+import type { Paged } from './writePages';
 
-/** Its caller runs one method at a time. */
+/** Nothing else is running at launch, so it can take larger reads than history does. */
+const PAGES_PER_LAUNCH_READ = 100;
+
+export interface Opened {
+  shop: Shop;
+  /** Present while the shop lacks its history. Nothing may be saved until it has finished. */
+  readHistory?: (onProgress: OnProgress) => Promise<Shop>;
+}
+
+/**
+ * Its caller runs one method at a time, apart from drafts, notes and the log. `open` and
+ * `readHistory` throw a DamagedStore rather than pass part of a shop as the whole.
+ */
 export interface Repository {
-  /** Seeds a store that was never used. Otherwise it only reads, and throws unless all is there. */
-  load: () => Promise<Shop>;
-  /** Writes what differs from the last load or save, as one commit. */
+  /** Seeds a store that was never used, and upgrades one in an earlier format. */
+  open: (onProgress: OnProgress) => Promise<Opened>;
+  /** After a DamagedStore: makes what could be read the shop, as one commit. */
+  keepSalvage: (onProgress?: OnProgress) => Promise<Shop>;
+  /** Writes what differs from the stored shop, as one commit. */
   save: (shop: Shop) => Promise<void>;
   /** Puts another shop in place of whatever is stored, readable or not, as one commit. */
   replace: (shop: Shop, onProgress?: OnProgress) => Promise<void>;
-  /** What can wait until after a load or commit: removing old pages and updating the safety copy. */
+  /** What can wait until after a load or commit: old pages, mended pages and the safety copy. */
   tidy: () => Promise<void>;
-  /** After an erase: takes the old records out of the safety copy, and waits until they are gone. */
+  /** After an erase: waits until the old records have left the safety copy and the damaged texts. */
   purge: () => Promise<void>;
   /** Upgraded to the current format. The caller checks their shape. */
   readDrafts: () => Promise<unknown[]>;
   writeDrafts: (drafts: readonly unknown[]) => Promise<void>;
   notes: DeviceNotes;
   log: ProblemLog;
-  safetyCopy?: SafetyCopy;
+  /** Sets the one listener, which is told after each update of the safety copy. */
+  watchSafetyCopy: (listener: (isFailing: boolean) => void) => void;
 }
 
 interface Sources {
@@ -38,113 +67,139 @@ interface Sources {
   newId: () => string;
 }
 
-export function createRepository(
-  { store, marker, safetyStore }: StoragePlace,
-  { now, newId }: Sources,
-): Repository {
-  const safetyCopy = safetyStore && createSafetyCopy(store, safetyStore);
-  let stored: Stored | undefined;
-  // A rejected write can still land, until a later write to its key succeeds. So pages are removed
-  // only while the last write of the root is known to have been ours, and to have worked.
-  let lastRootWrite: 'none' | 'succeeded' | 'rejected' = 'none';
+export function createRepository(place: StoragePlace, { now, newId }: Sources): Repository {
+  const { store, safetyStore, marker, digest } = place;
+  const notes = createNotes(store);
+  const log = createProblemLog(notes, now);
+  const ledger = createLedger(place, now, log);
+  const damagedTexts = createDamagedTexts(store, newId);
+  const spoiledKeys = new Set<string>();
+  let onHealth: (isFailing: boolean) => void = () => undefined;
+  const safetyCopy =
+    safetyStore &&
+    createSafetyCopy(place, safetyStore, {
+      log,
+      onHealth: (isFailing) => onHealth(isFailing),
+      onDamagedPage: (key) => spoiledKeys.add(key),
+    });
 
-  function loaded(): Stored {
-    if (!stored) throw new Error('The repository was used before it had loaded');
-    return stored;
+  let generation = '';
+  /** The whole shop. Absent while history is unread, and while a recovery waits for its choice. */
+  let held: Held | undefined;
+  let salvaged: Held | undefined;
+
+  const draftKey = (): string => DRAFT_PREFIX + generation;
+
+  function hold(next: Held): Shop {
+    [held, salvaged, generation] = [next, undefined, next.paged.generation];
+    log.startStoring();
+    return next.shop;
   }
 
-  async function writeRoot(root: Root): Promise<void> {
-    lastRootWrite = 'rejected';
-    try {
-      await store.write(ROOT_KEY, encodeRoot(root));
-    } catch (error) {
-      await bestEffort(() => stored && store.write(ROOT_KEY, encodeRoot(stored.root)));
-      throw error;
+  async function commit(shop: Shop, base: Paged, onProgress?: OnProgress): Promise<Shop> {
+    const layout = await ledger.commit(shop, base, { onProgress, first: damagedTexts.setAside });
+    return hold({ shop, paged: { generation: base.generation, layout, shop } });
+  }
+
+  function replace(shop: Shop, onProgress?: OnProgress): Promise<Shop> {
+    return commit(shop, { generation: newId(), layout: EMPTY_LAYOUT }, onProgress);
+  }
+
+  async function examineAll(onProgress: OnProgress): Promise<Shop> {
+    const found = await examine(place, contextAt(now(), newId), (done) => onProgress(done / 2));
+    ledger.adopt(found.standing);
+    damagedTexts.hold(found.damagedTexts);
+    if (found.damage) {
+      salvaged = found.held;
+      log.record('Found records that could not be read');
+      throw new DamagedStore(found.damage);
     }
-    lastRootWrite = 'succeeded';
+    if (!found.held) return replace(newShop(newId));
+    if (found.damagedTexts.size > 0 || !found.standing.rootText)
+      log.record('Rebuilt the list of pages');
+    const { shop, paged } = found.held;
+    // With no room for this the shop still opens, and each save tries again.
+    return commit(shop, paged, (done) => onProgress(0.5 + done / 2)).catch(() =>
+      hold({ shop, paged }),
+    );
   }
 
-  async function commit(
-    shop: Shop,
-    generation: string,
-    base?: Stored,
-    onProgress?: OnProgress,
-  ): Promise<void> {
-    try {
-      const pages = await writePages({ store, newId, shop, base, onProgress });
-      const savedAt = now().toISOString();
-      const root: Root = {
-        version: FORMAT,
-        generation,
-        savedAt,
-        settings: shop.settings,
-        pages,
-      };
-      await writeRoot(root);
-      stored = { root, shop };
-    } catch (error) {
-      throw new SaveFailure(error);
-    }
+  async function open(onProgress: OnProgress): Promise<Opened> {
+    [held, salvaged] = [undefined, undefined];
+    const [rootText] = await readWhatCanBe(store, [ROOT_KEY]);
+    const root = await unseal<Root>(digest, rootText);
+    if (root?.version !== FORMAT) return { shop: await examineAll(onProgress) };
+    const inHand = await readShelves(place, root, IN_HAND, { perRead: PAGES_PER_LAUNCH_READ });
+    if (inHand.losses.length > 0) return { shop: await examineAll(onProgress) };
+
+    generation = root.generation;
+    const part = shopInHand(inHand.layout, root.settings);
+    const readHistory = async (onExamining: OnProgress): Promise<Shop> => {
+      const { layout, losses } = await readShelves(place, root, HISTORY, { base: inHand.layout });
+      if (losses.length > 0) return examineAll(onExamining);
+      ledger.adopt({ root, rootText, pageKeys: keysListedIn(root), lastCommit: root.commit });
+      const shop = withHistory(part, layout);
+      return hold({ shop, paged: { generation, layout, shop } });
+    };
+    const hasHistory = HISTORY.some((shelf) => root.pages[shelf].length > 0);
+    return hasHistory ? { shop: part, readHistory } : { shop: await readHistory(onProgress) };
   }
 
-  async function replace(shop: Shop, onProgress?: OnProgress): Promise<void> {
-    await commit(shop, newId(), undefined, onProgress);
-    await bestEffort(marker.set);
-    await bestEffort(() => store.write(VERSION_KEY, String(FORMAT)));
+  function whole(): Held {
+    if (!held) throw new Error('The repository was used before it had the whole shop');
+    return held;
   }
 
-  async function wasEverUsed(): Promise<boolean> {
-    const [version] = await store.read([VERSION_KEY]);
-    return marker.isSet() || version != null || Boolean(await safetyCopy?.exists());
-  }
-
-  async function load(): Promise<Shop> {
-    stored = await readShop(store);
-    lastRootWrite = 'none';
-    if (stored) await bestEffort(marker.set);
-    else if (await wasEverUsed()) throw new UnusableStore('wiped');
-    else await replace(newShop(newId));
-    return loaded().shop;
-  }
-
-  async function removeStrayPages(): Promise<void> {
-    const { root, shop } = loaded();
-    const present = new Set(await store.keys());
+  async function tidyStore(): Promise<void> {
+    const present = new Set(await ledger.sweep());
+    const { shop, paged } = whole();
     // Android can delete its database under a running app. Memory still has the shop.
-    if (pageKeysOf(root).some((key) => !present.has(key))) await commit(shop, root.generation);
-    if (!present.has(VERSION_KEY)) await store.write(VERSION_KEY, String(FORMAT));
-
-    const wanted = new Set([ROOT_KEY, VERSION_KEY, draftKeyOf(root), ...pageKeysOf(loaded().root)]);
-    const strays = [...present].filter((key) => !wanted.has(key) && !isNoteKey(key));
-    if (strays.length === 0) return;
-    if (lastRootWrite === 'none') await writeRoot(root);
-    await store.remove(strays);
+    const layout = withoutKeys(paged.layout, (key) => !present.has(key) || spoiledKeys.has(key));
+    held = { shop, paged: { ...paged, layout } };
+    if (!ledger.latest()) return;
+    if (!SHELVES.every((shelf) => isAllWritten(layout[shelf]))) {
+      await commit(shop, held.paged);
+      log.record('Mended a damaged page');
+      await ledger.sweep();
+    }
+    const oldDrafts = [...present].filter(
+      (key) => key.startsWith(DRAFT_PREFIX) && key !== draftKey(),
+    );
+    if (oldDrafts.length > 0 && !ledger.isInDoubt()) await store.remove(oldDrafts);
+    const [version] = await store.read([VERSION_KEY]);
+    if (version !== String(FORMAT)) await store.write(VERSION_KEY, String(FORMAT));
   }
 
   return {
-    load,
-    save: (shop) =>
-      commit(
-        shop,
-        loaded().root.generation,
-        loaded().root.version === FORMAT ? loaded() : undefined,
-      ),
-    replace,
+    open,
+    keepSalvage: async (onProgress) =>
+      salvaged ? commit(salvaged.shop, salvaged.paged, onProgress) : whole().shop,
+    save: async (shop) => void (await commit(shop, whole().paged)),
+    replace: async (shop, onProgress) => void (await replace(shop, onProgress)),
     tidy: async () => {
-      if (lastRootWrite !== 'rejected') await bestEffort(removeStrayPages);
-      safetyCopy?.follow(loaded().root);
+      if (!held) return;
+      await log.attempt('Could not mark the store as used', marker.set);
+      await log.attempt('Could not tidy the store', tidyStore);
+      const latest = ledger.latest();
+      if (latest) safetyCopy?.follow(latest);
     },
-    purge: async () => safetyCopy?.keepOnly(loaded().root),
+    purge: async () => {
+      await log.attempt('Could not erase the damaged text', damagedTexts.erase);
+      const latest = ledger.latest();
+      if (latest) await safetyCopy?.keepOnly(latest);
+    },
     readDrafts: async () => {
-      const [text] = await store.read([draftKeyOf(loaded().root)]);
+      const [text] = await store.read([draftKey()]);
       return text == null ? [] : decodeDrafts(text);
     },
-    writeDrafts: (drafts) => {
-      const key = draftKeyOf(loaded().root);
-      return drafts.length === 0 ? store.remove([key]) : store.write(key, encodeDrafts(drafts));
+    writeDrafts: (drafts) =>
+      drafts.length === 0
+        ? store.remove([draftKey()])
+        : store.write(draftKey(), encodeDrafts(drafts)),
+    notes,
+    log,
+    watchSafetyCopy: (listener) => {
+      onHealth = listener;
     },
-    notes: createNotes(store),
-    log: createProblemLog(createNotes(store), now),
-    safetyCopy,
   };
 }

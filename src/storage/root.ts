@@ -1,49 +1,55 @@
-import { z } from 'zod';
+import type { Settings } from '@/domain/schema/records';
 
-import { settingsSchema } from '@/domain/schema/records';
-import { COLLECTIONS, forEachCollection } from '@/domain/shop/collections';
-import { FORMAT } from '@/domain/upgrades/upgrades';
+import { nameIn, pageKey } from './keys';
+import { overwriteSafely } from './keyValueStore';
+import { seal, type Digest } from './seal';
+import { collectionOn, SHELVES, type Page, type Shelf } from './shelves';
 
-import { UnusableStore } from './errors';
+/** What a commit says of itself in the root, in the receipt and on each page that it writes. */
+export interface Stamp {
+  version: number;
+  /** New at each import and erase. Drafts are filed under it, so the same commit drops them. */
+  generation: string;
+  commit: number;
+  savedAt: string;
+  settings: Settings;
+}
 
-export const ROOT_KEY = 'root';
-export const VERSION_KEY = 'schemaVersion';
-
-const pageSchema = z.object({ key: z.string(), records: z.int() });
-
-const rootSchema = z.object({
-  version: z.int().min(1),
-  /** New at each import and erase. The draft is filed under it, so the same commit drops the draft. */
-  generation: z.string(),
-  savedAt: z.string(),
-  settings: settingsSchema,
-  pages: z.object(forEachCollection(() => z.array(pageSchema).default([]))),
-});
-
-export type Page = z.infer<typeof pageSchema>;
+/** For bookings it also has the first and last numbers, to say what a lost page held. */
+export type ListedPage = [name: string, records: number, first?: number, last?: number];
 
 /** The one value that says which pages are the shop. Writing it is the commit. */
-export type Root = z.infer<typeof rootSchema>;
-
-/** iOS loses a key if it is killed while the value shrinks to 1,024 characters or fewer. */
-export function overwriteSafely(json: string): string {
-  return json.padEnd(1_100);
+export interface Root extends Stamp {
+  pages: Record<Shelf, ListedPage[]>;
 }
 
-export function encodeRoot(root: Root): string {
-  return overwriteSafely(JSON.stringify(root));
+/** Written after the root, and far smaller. With it, the pages alone say what the root said. */
+export interface Receipt extends Stamp {
+  records: Record<Shelf, number>;
+  /** Pages that were still in the store at this commit, but are no part of the shop. */
+  strays: string[];
 }
 
-export function decodeRoot(text: string): Root {
-  const parsed: { version?: number } = JSON.parse(text);
-  if (Number(parsed.version) > FORMAT) throw new UnusableStore('newer');
-  return rootSchema.parse(parsed);
+export interface StoredPage extends Stamp, Pick<Page, 'rank' | 'records'> {
+  key: string;
+  shelf: Shelf;
 }
 
-export function pageKeysOf(root: Root): string[] {
-  return COLLECTIONS.flatMap((collection) => root.pages[collection].map(({ key }) => key));
+export function listingOf({ key = '', records }: Page): ListedPage {
+  const first = records[0]?.number;
+  return first === undefined
+    ? [nameIn(key), records.length]
+    : [nameIn(key), records.length, first, records.at(-1)?.number];
 }
 
-export function draftKeyOf(root: Root): string {
-  return `draft:${root.generation}`;
+export function keyOfListed(shelf: Shelf, [name]: ListedPage): string {
+  return pageKey(collectionOn(shelf), name);
+}
+
+export function keysListedIn({ pages }: Root): string[] {
+  return SHELVES.flatMap((shelf) => pages[shelf].map((page) => keyOfListed(shelf, page)));
+}
+
+export async function sealForOverwriting(digest: Digest, value: Root | Receipt): Promise<string> {
+  return overwriteSafely(await seal(digest, JSON.stringify(value)));
 }

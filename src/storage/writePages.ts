@@ -1,56 +1,59 @@
 import type { OnProgress } from '@/domain/shop/progress';
-import { COLLECTIONS, recordCount, type Shop } from '@/domain/shop/shop';
+import { recordCount, type Shop } from '@/domain/shop/shop';
 
-import { bestEffort } from './bestEffort';
-import type { KeyValueStore } from './keyValueStore';
-import { planPages } from './paging';
-import type { Stored } from './readShop';
-import type { Page, Root } from './root';
+import { pageKey, pageName } from './keys';
+import type { StoragePlace } from './keyValueStore';
+import { pageLimit, planPages } from './paging';
+import type { Stamp, StoredPage } from './root';
+import { seal } from './seal';
+import { collectionOn, isAllWritten, recordsFor, SHELVES, type Layout, type Page } from './shelves';
+
+/** A shop and the pages that it came from. */
+export interface Paged {
+  generation: string;
+  layout: Layout;
+  /** Absent where the pages may hold other records than the shop in memory does. */
+  shop?: Shop;
+}
 
 interface PageWork {
-  store: KeyValueStore;
-  newId: () => string;
   shop: Shop;
-  /** What is stored now, whose unchanged pages are kept. */
-  base?: Stored;
+  stamp: Stamp;
+  /** Its unchanged pages are kept. */
+  base: Paged;
+  /** Gains each key before it is written. */
+  attempted: string[];
   onProgress?: OnProgress;
 }
 
 /** Writes the pages that differ, under new keys. Nothing reads them until a root lists them. */
-export async function writePages({
-  store,
-  newId,
-  shop,
-  base,
-  onProgress,
-}: PageWork): Promise<Root['pages']> {
+export async function writePages(
+  { store, digest }: StoragePlace,
+  { shop, stamp, base, attempted, onProgress }: PageWork,
+): Promise<Layout> {
   const total = recordCount(shop);
-  const pages = {} as Root['pages'];
-  const written: string[] = [];
+  const layout = { ...base.layout };
   let done = 0;
-  try {
-    for (const name of COLLECTIONS) {
-      const before = base?.shop[name] ?? [];
-      const stored = base?.root.pages[name] ?? [];
-      const next: Page[] = [];
-      for (const page of before === shop[name] ? stored : planPages(stored, before, shop[name])) {
-        if ('key' in page) {
-          next.push(page);
-          continue;
-        }
-        const key = `${name}:${newId()}`;
-        written.push(key);
-        await store.write(key, page.text);
-        next.push({ key, records: page.records });
-        done += page.records;
-        await onProgress?.(done / total);
+  for (const shelf of SHELVES) {
+    const collection = collectionOn(shelf);
+    if (base.shop?.[collection] === shop[collection] && isAllWritten(layout[shelf])) continue;
+    const pages: Page[] = [];
+    for (const planned of planPages(layout[shelf], recordsFor(shop, shelf), pageLimit(shelf))) {
+      if (!('json' in planned)) {
+        pages.push(planned);
+        continue;
       }
-      pages[name] = next;
+      const { json, ...page } = planned;
+      const key = pageKey(collection, pageName(stamp.commit, attempted.length));
+      const heading: Omit<StoredPage, 'records'> = { key, shelf, rank: page.rank, ...stamp };
+      const text = await seal(digest, `${JSON.stringify(heading).slice(0, -1)},"records":${json}}`);
+      attempted.push(key);
+      await store.write(key, text);
+      pages.push({ ...page, key });
+      done += page.records.length;
+      await onProgress?.(done / total);
     }
-    return pages;
-  } catch (error) {
-    // Otherwise an import that filled the store would leave it full.
-    await bestEffort(() => store.remove(written));
-    throw error;
+    layout[shelf] = pages;
   }
+  return layout;
 }

@@ -1,21 +1,52 @@
 import { memoryMarker } from '@/storage/memoryStore';
-import { CHANGES, IMPORTED } from 'testing/everyChange';
-import { runSchedules, type Open } from 'testing/faultSchedules';
-import { androidStore, browserStore, copyOfDisk, iosStore, Run } from 'testing/phoneStores';
+import { CHANGES, IMPORTED, START } from 'testing/everyChange';
+import { runLaunchSchedules, runSchedules } from 'testing/faultSchedules';
+import { format1Store } from 'testing/format1Store';
+import { generateShop } from 'testing/generateShop';
+import { Phone, type Open } from 'testing/phone';
+import {
+  androidStore,
+  BACK_ENDS,
+  browserStore,
+  copyOfDisk,
+  iosStore,
+  Run,
+} from 'testing/phoneStores';
+import { TODAY } from 'testing/smallShop';
 import { settle, TestDevice } from 'testing/testDevice';
 
-test.each([
-  ['Android', androidStore, 700],
-  ['iOS', iosStore, 500],
-  ['a browser', browserStore, 300],
-])(
-  'on %s, no kill or failure at any step of any change leaves a damaged shop',
-  async (_platform, open, least) => {
-    const { count, damage } = await runSchedules(open, CHANGES);
+/** Its root is longer than a value that iOS keeps in its manifest, and an erased shop's is not. */
+const LARGE = generateShop(700, 1, TODAY);
+const eraseLarge = async (open: Open) =>
+  runSchedules(await Phone.holding(open, LARGE), { erase: CHANGES.erase! }, 6);
+
+describe.each(BACK_ENDS)('on %s, no kill or failure at any step', (_platform, open) => {
+  test('of any change leaves a damaged shop', async () => {
+    const { count, damage } = await runSchedules(await Phone.holding(open, START), CHANGES);
     expect(damage).toEqual([]);
-    expect(count).toBeGreaterThanOrEqual(least);
-  },
-);
+    expect(count).toBeGreaterThan(400);
+  });
+
+  test('of erasing a large shop does', async () => {
+    const { count, damage } = await eraseLarge(open);
+    expect(damage).toEqual([]);
+    expect(count).toBeGreaterThan(15);
+  });
+
+  test('of an upgrade keeps the shop or its draft from opening', async () => {
+    const { count, damage } = await runLaunchSchedules(await Phone.storing(open, format1Store(60)));
+    expect(damage).toEqual([]);
+    expect(count).toBeGreaterThan(40);
+  });
+});
+
+test('the schedules catch a root that is not padded for iOS', async () => {
+  const unpadded: Open = (disk, run) => {
+    const store = iosStore(disk, run);
+    return { ...store, write: (key, value) => store.write(key, value.trimEnd()) };
+  };
+  expect((await eraseLarge(unpadded)).damage.join()).toContain('the store cannot be opened');
+});
 
 test('the schedules catch a commit that writes its root before its pages', async () => {
   const rootFirst: Open = (disk, run) => {
@@ -30,7 +61,9 @@ test('the schedules catch a commit that writes its root before its pages', async
       },
     };
   };
-  const { damage } = await runSchedules(rootFirst, { book: CHANGES.book! });
+  const { damage } = await runSchedules(await Phone.holding(rootFirst, START), {
+    book: CHANGES.book!,
+  });
   expect(damage).toContain('book, kill at step 1: the store cannot be opened');
 });
 

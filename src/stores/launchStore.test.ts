@@ -14,50 +14,51 @@ async function usedAndroid() {
   return { small, device, safetyStore, stores, saved: stores.shop.getState().shop };
 }
 
-type Values = Map<string, string>;
-const bookingsPage = (values: Values) =>
-  [...values.keys()].find((key) => key.startsWith('bookings:'))!;
+test('a wiped store opens recovery, which writes nothing until the safety copy is kept', async () => {
+  const { device, safetyStore, saved } = await usedAndroid();
+  device.store.values.clear();
+  const copied = new Map(safetyStore.values);
 
-test.each<[string, string, (values: Values) => unknown]>([
-  ['a wiped store', 'wiped', (values) => values.clear()],
-  ['a lost root', 'wiped', (values) => values.delete('root')],
-  ['a garbled root', 'unreadable', (values) => values.set('root', '{"version":1')],
-  ['a lost page', 'unreadable', (values) => values.delete(bookingsPage(values))],
-  ['a garbled page', 'unreadable', (values) => values.set(bookingsPage(values), '[{')],
-  [
-    'a page that is short of records',
-    'unreadable',
-    (values) => values.set(bookingsPage(values), '[]'),
-  ],
-  ['a newer format', 'newer', (values) => values.set('root', '{"version":3}')],
-])(
-  '%s opens recovery, which writes nothing until the safety copy is restored',
-  async (_damage, problem, damage) => {
-    const { device, safetyStore, saved } = await usedAndroid();
-    damage(device.store.values);
-    const before = [new Map(device.store.values), new Map(safetyStore.values)];
+  const { launch } = await device.launch();
+  await launch.open();
+  await settle();
+  expect(launch.getState().phase).toMatchObject({
+    problem: 'wiped',
+    damage: {
+      losses: [],
+      isUncertain: true,
+      kept: { savedAt: device.services().now().toISOString() },
+    },
+  });
+  expect([device.store.values.size, safetyStore.values]).toEqual([0, copied]);
 
-    const { launch, wholeShop } = await device.launch();
-    await launch.open();
-    await settle();
-    const { phase } = launch.getState();
-    expect(phase).toMatchObject({
-      name: 'recovery',
-      problem,
-      safetyCopy: { savedAt: device.services().now().toISOString() },
-    });
-    expect([device.store.values, safetyStore.values]).toEqual(before);
+  await launch.keepWhatCanBeRead();
+  expect(launch.getState().phase.name).toBe('ready');
+  safetyStore.values.clear();
+  expect((await device.launch()).shop.getState().shop).toEqual(saved);
+});
 
-    await wholeShop.replaceWith((phase as any).safetyCopy.shop);
-    expect(launch.getState().phase.name).toBe('ready');
-    expect((await device.launch()).shop.getState().shop).toEqual(saved);
-  },
-);
+test('a newer format is left alone, but one changed digit does not pass for it', async () => {
+  const { device } = await usedAndroid();
+  const { values } = device.store;
+  const newer = () => values.get('root')!.replace('"version":2', '"version":3');
+  values.set('root', newer());
+  expect((await device.launch()).launch.getState().phase.name).toBe('ready');
+
+  values.set('root', newer()).set('schemaVersion', '3');
+  const before = new Map(values);
+  expect((await device.launch()).launch.getState().phase).toEqual({
+    name: 'recovery',
+    problem: 'newer',
+  });
+  expect(values).toEqual(before);
+});
 
 test('a failed read is no first launch, and Try again can get past it', async () => {
   const { device, saved } = await usedAndroid();
-  jest.spyOn(device.store, 'read').mockRejectedValueOnce(new Error('Locked'));
+  jest.spyOn(device.store, 'read').mockRejectedValue(new Error('Locked'));
   const { launch, shop } = await device.launch();
+  jest.restoreAllMocks();
   expect(launch.getState().phase).toMatchObject({ problem: 'unreadable' });
   await launch.open();
   expect(shop.getState().shop).toEqual(saved);

@@ -9,3 +9,8 @@ export function createQueue(): Enqueue {
     return result;
   };
 }
+
+/** Lets the screen draw and take keys between the steps of long work. */
+export function pause(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}

@@ -23,17 +23,25 @@ export function checkAgainst<Entry>(schema: z.ZodType<Entry>, candidate: unknown
     : { problem: parsed.error.issues[0]?.message ?? parsed.error.message };
 }
 
+/** All but its references. */
+export function checkAlone<Name extends Collection>(
+  collection: Name,
+  candidate: unknown,
+): Checked<RecordOf[Name]> {
+  const checked = checkAgainst(COLLECTION_RULES[collection].schema, candidate);
+  const problem = 'record' in checked && FURTHER_CHECKS[collection]?.(checked.record);
+  return problem ? { problem } : checked;
+}
+
 export function checkRecord<Name extends Collection>(
   shop: Collections,
   collection: Name,
   candidate: unknown,
 ): Checked<RecordOf[Name]> {
-  const { schema, references } = COLLECTION_RULES[collection];
-  const checked = checkAgainst(schema, candidate);
+  const checked = checkAlone(collection, candidate);
   if ('problem' in checked) return checked;
-  const broken = references.find(({ to, idsIn }) =>
+  const broken = COLLECTION_RULES[collection].references.find(({ to, idsIn }) =>
     idsIn(checked.record).some((id) => !findRecord(shop, to, id)),
   );
-  const problem = broken?.missing ?? FURTHER_CHECKS[collection]?.(checked.record);
-  return problem ? { problem } : checked;
+  return broken ? { problem: broken.missing } : checked;
 }

@@ -1,7 +1,7 @@
 import { COLLECTIONS, forEachCollection, type Collection, type RecordOf } from './collections';
 import type { Settings } from '../schema/records';
 import { startingFields } from '../schema/standardSets';
-import type { Day } from '../values/dates';
+import { dayOf, type Day } from '../values/dates';
 
 export { COLLECTIONS, type Collection, type RecordOf };
 
@@ -20,14 +20,25 @@ export interface ChangeContext {
   newId: () => string;
 }
 
+export function contextAt(moment: Date, newId: () => string): ChangeContext {
+  return { now: moment.toISOString(), today: dayOf(moment), newId };
+}
+
 /** One action on the latest records. It returns the collections it changed, or throws a Refusal. */
 export type Change = (shop: Shop, context: ChangeContext) => Partial<Shop>;
+
+export const FIRST_SETTINGS: Settings = {
+  shopName: '',
+  currencySymbol: '₹',
+  defaultReorderLevel: 5,
+  nextBookingNumber: 1,
+};
 
 const FIRST_GARMENT_TYPES = ['Shirt', 'Trouser', 'Kurta', 'Blouse', 'Other'];
 
 export function newShop(newId: () => string): Shop {
   return {
-    settings: { shopName: '', currencySymbol: '₹', defaultReorderLevel: 5, nextBookingNumber: 1 },
+    settings: FIRST_SETTINGS,
     ...forEachCollection(() => []),
     garmentTypes: FIRST_GARMENT_TYPES.map((name) => ({
       id: newId(),
