@@ -11,7 +11,7 @@ export interface DraftStore extends StoreApi<{ drafts: readonly Draft[] }> {
   load: (shop: Shop) => Promise<void>;
   find: (bookingId: string | undefined) => Draft | undefined;
   /** Adds the draft, or replaces the one for its booking. */
-  keep: (draft: Draft | undefined) => void;
+  keep: (draft: Draft) => void;
   drop: (bookingId: string) => void;
   dropSpent: (records: { shop: Shop; isWhole: boolean }) => void;
   clear: () => void;
@@ -57,7 +57,6 @@ export function createDraftStore(repository: Repository, enqueue: Enqueue): Draf
     },
     find,
     keep: (draft) => {
-      if (!draft) return dropWhere(() => true);
       const earlier = find(draft.values.id);
       set(earlier ? all().map((each) => (each === earlier ? draft : each)) : [...all(), draft]);
     },

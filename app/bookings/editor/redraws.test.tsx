@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { flush, renderApp, tap, type } from 'testing/renderApp';
 import { SmallShop } from 'testing/smallShop';
@@ -18,6 +18,8 @@ jest.mock('@/components/Text', () =>
     ]),
   ),
 );
+
+afterEach(() => jest.useRealTimers());
 
 async function drawnBy(label: string, text: string): Promise<string[]> {
   mockDrawn.length = 0;
@@ -54,4 +56,26 @@ test('a keystroke in a 12-item booking redraws its field and the totals only', a
     '₹5,600',
   ]);
   expect(screen.getByLabelText('Balance ₹5,594')).toBeOnTheScreen();
+});
+
+test('history arrives behind a new booking, and redraws only what waited for it', async () => {
+  const small = new SmallShop();
+  small.book({}, 'Collected');
+  const stores = await new TestDevice().launch();
+  await stores.wholeShop.replaceWith(small.shop);
+  stores.shop.setState({ shop: { ...small.shop, bookings: [] }, isWhole: false });
+  jest.useFakeTimers();
+  await renderApp(stores);
+  await tap('New booking');
+  await type('Customer name or phone', 'asha');
+  await tap(/^Asha Rao/, 'Shirt');
+  expect(screen.getByRole('button', { name: 'Same as last time' })).toBeDisabled();
+  expect(screen.queryByText(/^Owes/)).toBeNull();
+
+  mockDrawn.length = 0;
+  act(() => stores.shop.setState({ shop: small.shop, isWhole: true }));
+  expect(mockDrawn).toEqual(expect.arrayContaining(['Owes ₹860', 'Shirt × 2, on 10 Mar 2027']));
+  const fields = ['Asha Rao', 'Shirt', 'Quantity *', 'Fabric', 'Due date *', 'Estimated total'];
+  expect(mockDrawn.filter((text) => fields.includes(text))).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Same as last time' })).toBeEnabled();
 });

@@ -9,8 +9,6 @@ import type { Booking, BookingItem } from '../schema/records';
 import { findRecord } from '../shop/lookup';
 import type { Shop } from '../shop/shop';
 
-export { fitsGarment } from './offers';
-
 // What one line of the editor costs. A typed price holds whatever else changes. Otherwise a saved
 // line keeps its price until it takes another package or garment, or more pieces.
 

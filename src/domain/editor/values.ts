@@ -114,7 +114,7 @@ export function savedValues(saved: Booking, { paymentId, newCustomerId }: FormId
   });
 }
 
-/** A new booking's form never asks, so that typing in it does not wait on the index of bookings. */
+/** A new booking's form has none, even in the moment after it is saved. */
 export function bookingInEdit(
   { id, isEdit }: Pick<BookingValues, 'id' | 'isEdit'>,
   shop: Shop,
