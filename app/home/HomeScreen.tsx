@@ -7,9 +7,10 @@ import { MenuRow } from '@/components/MenuRow';
 import { Screen } from '@/components/Screen';
 import { Scroller } from '@/components/Scroller';
 import { formatDayWithWeekday } from '@/domain/values/dates';
-import { useShop, useToday } from '@/hooks/useStores';
+import { useIsWhole, useShop, useToday } from '@/hooks/useStores';
 
 import type { RouteProps } from '../routes';
+import { SafetyCopyWarning } from '../recovery/SafetyCopyWarning';
 import { CountTiles } from './CountTiles';
 import { DraftCard } from './DraftCard';
 import { LowStockCard } from './LowStockCard';
@@ -38,7 +39,7 @@ const MENU = [
 export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
   const { settings, bookings } = useShop();
   const today = useToday();
-  const isEmpty = bookings.length === 0;
+  const isEmpty = useIsWhole() && bookings.length === 0;
   const newBooking = (
     <Button icon="add" title="New booking" onPress={() => navigation.navigate('NewBooking')} />
   );
@@ -50,6 +51,7 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactElement {
       footer={!isEmpty && newBooking}
     >
       <Scroller>
+        <SafetyCopyWarning />
         <DraftCard />
         {isEmpty && (
           <EmptyState
