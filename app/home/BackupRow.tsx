@@ -1,17 +1,18 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { MenuRow } from '@/components/MenuRow';
 import { ProgressDialog } from '@/components/ProgressDialog';
-import { backupReminder, type Reminder } from '@/domain/backup/history';
+import { backupReminder, type BackupHistory, type Reminder } from '@/domain/backup/history';
 import { sizeWarning } from '@/domain/backup/size';
 import { formatDay } from '@/domain/values/dates';
 import { groupDigits } from '@/domain/values/format';
+import { joinPresent } from '@/domain/values/text';
 import { confirmDone, reportProblem } from '@/hooks/notify';
 import { useBackupState } from '@/hooks/useBackupState';
 import { useLongTask } from '@/hooks/useLongTask';
 import { useIsWhole, useShop, useStores, useToday } from '@/hooks/useStores';
+import type { FolderBackups } from '@/stores/folderBackups';
 
-import { useRoutes } from '../routes';
 import {
   EXPORTING,
   FILE_WAS_MADE,
@@ -20,18 +21,22 @@ import {
   WRITING_TO_FOLDER,
 } from '../settings/backupWords';
 
+type Line = ComponentProps<typeof MenuRow>;
+
+const COUNTING = 'Counting the bookings that are newer than the last backup…';
+
 function captionOf({ newerBookings, lastDay }: Reminder): string {
   const count = groupDigits(newerBookings);
   if (!lastDay) {
     return newerBookings === 1
-      ? '1 booking has no backup on record'
-      : `${count} bookings have no backup on record`;
+      ? '1 booking has no backup on record.'
+      : `${count} bookings have no backup on record.`;
   }
   const day = formatDay(lastDay);
-  if (newerBookings === 0) return `Records have changed since the last backup, ${day}`;
+  if (newerBookings === 0) return `Records have changed since the backup of ${day}.`;
   return newerBookings === 1
-    ? `1 booking is newer than the last backup, ${day}`
-    : `${count} bookings are newer than the last backup, ${day}`;
+    ? `1 booking is newer than the backup of ${day}.`
+    : `${count} bookings are newer than the backup of ${day}.`;
 }
 
 /** Home's line about backups, or undefined while there is nothing to say. */
@@ -39,50 +44,50 @@ export function useBackupRow(): ReactElement | undefined {
   const { share, folders } = useStores().wholeShop.backups;
   const { history, folderProblem } = useBackupState();
   const [shop, today, isWhole] = [useShop(), useToday(), useIsWhole()];
-  const routes = useRoutes();
-  const { busy, progress, run } = useLongTask(reportProblem);
-  if (!history) return undefined;
+  const { progress, run } = useLongTask(reportProblem);
 
-  const { folder } = history;
-  function backUp(): void {
-    if (busy) return;
-    run(folder ? WRITING_TO_FOLDER : EXPORTING, async (onProgress) => {
-      if (folder && folders) await folders.backUpNow(onProgress);
-      else await share(onProgress);
-      confirmDone(folder ? savedIn(folder) : FILE_WAS_MADE);
+  function backUpToFolder(write: FolderBackups['choose']): void {
+    run(WRITING_TO_FOLDER, async (onProgress) => {
+      const folder = await write(onProgress);
+      if (folder) confirmDone(savedIn(folder));
     });
   }
 
-  const toSettings = { icon: 'problem', onPress: () => routes.navigate('Settings') } as const;
-  if (folder && folderProblem && !busy) {
-    return (
-      <MenuRow
-        {...toSettings}
-        title="Daily backup has stopped"
-        caption={FOLDER_PROBLEMS[folderProblem]}
-      />
-    );
+  function backUpBySharing(): void {
+    run(EXPORTING, async (onProgress) => {
+      await share(onProgress);
+      confirmDone(FILE_WAS_MADE);
+    });
   }
-  const reminder = backupReminder(history, shop, today);
-  if (reminder) {
-    return (
+
+  function lineFor(known: BackupHistory): Line | undefined {
+    const daily = known.folder && folders;
+    if (daily && folderProblem) {
+      return {
+        icon: 'problem',
+        title: 'Daily backup has stopped',
+        caption: FOLDER_PROBLEMS[folderProblem],
+        onPress: () => backUpToFolder(folderProblem === 'failed' ? daily.backUpNow : daily.choose),
+      };
+    }
+    const warning = isWhole && sizeWarning(shop);
+    const reminder = backupReminder(known, shop, today);
+    if (!warning && !reminder) return undefined;
+    return {
+      icon: warning ? 'problem' : 'backup',
+      title: 'Back up now',
+      caption: joinPresent([reminder && (isWhole ? captionOf(reminder) : COUNTING), warning], ' '),
+      onPress: daily ? () => backUpToFolder(daily.backUpNow) : backUpBySharing,
+    };
+  }
+
+  const line = history && lineFor(history);
+  return (
+    line && (
       <>
-        <MenuRow
-          icon="backup"
-          title="Back up now"
-          caption={
-            isWhole
-              ? captionOf(reminder)
-              : 'Counting the bookings that are newer than the last backup'
-          }
-          onPress={backUp}
-        />
+        <MenuRow {...line} />
         {progress && <ProgressDialog {...progress} />}
       </>
-    );
-  }
-  const warning = isWhole && sizeWarning(shop);
-  return warning ? (
-    <MenuRow {...toSettings} title="The book is nearly full" caption={warning} />
-  ) : undefined;
+    )
+  );
 }

@@ -22,11 +22,6 @@ export function SettingsScreen(): ReactElement {
   return (
     <PushedScreen title="Settings" subtitle="Shop details and backup">
       <Scroller>
-        {/* Starts afresh when a save, an import or an erase changes what is stored. */}
-        <ShopDetailsCard
-          key={JSON.stringify(settingsValues(shop.settings))}
-          settings={shop.settings}
-        />
         <Card title="Backup">
           <Text tone="softInk">
             Your records live only on this phone. An exported file is the only way to move them to
@@ -39,6 +34,11 @@ export function SettingsScreen(): ReactElement {
           <ImportData current={shop} />
         </Card>
         {folders && <DailyBackupCard folders={folders} />}
+        {/* Starts afresh when a save, an import or an erase changes what is stored. */}
+        <ShopDetailsCard
+          key={JSON.stringify(settingsValues(shop.settings))}
+          settings={shop.settings}
+        />
         <Card title="Start again">
           <EraseData title="Erase all data" />
         </Card>

@@ -48,7 +48,7 @@ export function ShopDetailsCard({ settings }: { settings: Settings }): ReactElem
         below={() => <Caption>Changing it converts no amounts.</Caption>}
       />
       <ChipField control={control} name="lengthUnit" label="Measure in" options={LENGTH_UNITS} />
-      <Caption>Saved measurements keep the unit they were taken in.</Caption>
+      <Caption>Saved measurements keep their own unit.</Caption>
       <TextField
         control={control}
         name="defaultReorderLevel"

@@ -15,7 +15,7 @@ export const FILE_WAS_MADE = 'The file was made. Check that it arrived where you
 
 export const FOLDER_PROBLEMS = {
   unreachable: 'The app can no longer reach the backup folder. Choose it again.',
-  failed: 'The last backup could not be written to its folder. The phone may be full.',
+  failed: 'The last backup could not be written to its folder. Make room there, then try again.',
 };
 
 export function savedIn({ name }: Folder): string {

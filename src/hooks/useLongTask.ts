@@ -35,6 +35,7 @@ export function useLongTask(onFailure?: (message: string) => void): LongTask {
     { title, failure: words }: TaskWords,
     task: (onProgress: OnProgress) => Promise<void>,
   ): void {
+    if (busy) return;
     let shown = -1;
     const onProgress: OnProgress = async (done) => {
       const percent = Math.floor(done * 100);

@@ -8,8 +8,6 @@ import type { Files } from '@/domain/files/files';
 import { clearCache, readThroughCopy, newOutgoingFile } from './backupCache';
 import { backupFolders } from './backupFolders';
 
-export { newOutgoingFile };
-
 /** Leaves room for the next few saves. */
 const SPARE_BYTES = 1024 * 1024;
 const MOST_BYTES_PER_CHARACTER = 3;

@@ -12,16 +12,6 @@ import { noProgress, settle, TestDevice } from 'testing/testDevice';
 
 import { backupFolders } from './backupFolders';
 
-jest.mock('expo-crypto', () => {
-  const { createHash, randomUUID } = jest.requireActual('node:crypto');
-  return {
-    randomUUID,
-    CryptoDigestAlgorithm: { SHA1: 'SHA-1' },
-    digest: async (_algorithm: string, bytes: Uint8Array) =>
-      createHash('sha1').update(bytes).digest(),
-  };
-});
-
 const FOLDER = 'content://storage/tree/primary:Backups';
 
 let device: TestDevice;

@@ -1,4 +1,4 @@
-import { damaged, parseValue, type JsonReader } from './jsonReader';
+import { damaged, type JsonReader } from './jsonReader';
 import { Refusal } from '../shop/refusal';
 import { COLLECTIONS, type Collection } from '../shop/shop';
 import { FORMAT, isKnownFormat } from '../upgrades/upgrades';
@@ -9,7 +9,7 @@ const MOST_KEYS = 50;
 /** Is told the parts of a backup, in whatever order the file has them. */
 export interface Receiver {
   format: (format: number) => void;
-  record: (collection: Collection, text: string) => void;
+  record: (collection: Collection, candidate: unknown) => void;
   endOfList: (collection: Collection) => void;
 }
 
@@ -44,7 +44,7 @@ export async function readEnvelope(json: JsonReader, receiver: Receiver): Promis
 
   const values = new Map<unknown, unknown>();
   await json.each('}', async () => {
-    const key = parseValue(await json.value());
+    const key = await json.value();
     if (values.size === MOST_KEYS) throw notABackup();
     if (values.has(key) || !(await json.take(':'))) throw damaged();
     if (isCollection(key) && (await json.take('['))) {
@@ -52,7 +52,7 @@ export async function readEnvelope(json: JsonReader, receiver: Receiver): Promis
       await json.each(']', async () => receiver.record(key, await json.value()));
       receiver.endOfList(key);
     } else {
-      values.set(key, parseValue(await json.value()));
+      values.set(key, await json.value());
       if (key === 'schemaVersion') receiver.format(knownFormat(values.get(key)));
     }
   });

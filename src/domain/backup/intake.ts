@@ -1,5 +1,4 @@
 import type { Receiver } from './envelope';
-import { parseValue } from './jsonReader';
 import { nameOf, refusalOf } from './recordRefusal';
 import { checkAgainst, checkRecord } from '../integrity/recordCheck';
 import { repeatCheck } from '../integrity/repeats';
@@ -15,8 +14,8 @@ const anyRecordSchema = field.record({ id: field.id() });
 
 interface List {
   checked: unknown[];
-  /** The text of records that came before a list which their check needs. */
-  early: string[];
+  /** Records that came before a list which their check needs. */
+  early: unknown[];
   hasEnded: boolean;
 }
 
@@ -39,10 +38,9 @@ export function createIntake(): Intake {
   let whole: Partial<Collections> = {};
   let fileFormat: number | undefined;
 
-  function check(format: number, collection: Collection, text: string): void {
+  function check(format: number, collection: Collection, candidate: unknown): void {
     const { checked } = lists[collection];
     const earlier = whole as Collections;
-    const candidate = parseValue(text);
     const result = checkRecord(
       earlier,
       collection,
@@ -54,15 +52,14 @@ export function createIntake(): Intake {
     counts.checked += 1;
   }
 
-  function keepForLater(collection: Collection, text: string): void {
+  function keepForLater(collection: Collection, candidate: unknown): void {
     const { early } = lists[collection];
-    const candidate = parseValue(text);
     // Enough to refuse a long list of rubbish at its start.
     const result = checkAgainst(anyRecordSchema, candidate);
     if ('problem' in result) {
       throw refusalOf(nameOf(collection, candidate, early.length), result.problem);
     }
-    early.push(text);
+    early.push(candidate);
   }
 
   function isDue(collection: Collection): boolean {
@@ -77,12 +74,12 @@ export function createIntake(): Intake {
         if (!formatHas(format, name)) whole = { ...whole, [name]: [] };
       }
     },
-    record: (collection, text) => {
+    record: (collection, candidate) => {
       const { checked, early } = lists[collection];
       refuseTooMany(collection, checked.length + early.length + 1);
       counts.arrived += 1;
-      if (fileFormat && isDue(collection)) check(fileFormat, collection, text);
-      else keepForLater(collection, text);
+      if (fileFormat && isDue(collection)) check(fileFormat, collection, candidate);
+      else keepForLater(collection, candidate);
     },
     endOfList: (collection) => {
       lists[collection].hasEnded = true;
@@ -97,10 +94,10 @@ export function createIntake(): Intake {
       }
       for (const collection of COLLECTIONS) {
         const { checked, early } = lists[collection];
-        // Taken from the end, so that each text is freed once it is read.
+        // Taken from the end, so that each is freed once its checked copy is made.
         early.reverse();
-        for (let text = early.pop(); text !== undefined; text = early.pop()) {
-          check(format, collection, text);
+        while (early.length > 0) {
+          check(format, collection, early.pop());
           if (counts.checked % RECORDS_PER_STEP === 0) await onStep();
         }
         whole = { ...whole, [collection]: checked };

@@ -53,7 +53,7 @@ function cutShort(): Refusal {
   return new Refusal('This backup was cut short. Get it again, or choose an earlier one');
 }
 
-export function parseValue(text: string): unknown {
+function parseValue(text: string): unknown {
   let values = 0;
   const counting = (_key: string, value: unknown): unknown => {
     if ((values += 1) > MOST_VALUES) throw tooManyValues();
@@ -71,8 +71,8 @@ export interface JsonReader {
   peek: () => Promise<string | undefined>;
   /** Moves past this mark if it comes next. */
   take: (mark: string) => Promise<boolean>;
-  /** The text of the next key or value, for `parseValue`. */
-  value: () => Promise<string>;
+  /** The next key or value, parsed. */
+  value: () => Promise<unknown>;
   /** Calls `read` for each member of the list or object just opened, and moves past its end. */
   each: (closing: string, read: () => Promise<void>) => Promise<void>;
 }
@@ -100,7 +100,7 @@ export function jsonReader(nextPiece: NextPiece): JsonReader {
     return isNext;
   }
 
-  async function value(): Promise<string> {
+  async function value(): Promise<unknown> {
     for (;;) {
       const end = endOfValue(text, at);
       if ((end ?? text.length) - at > MOST_CHARACTERS) {
@@ -108,7 +108,7 @@ export function jsonReader(nextPiece: NextPiece): JsonReader {
           `A record in this file is longer than the limit of ${groupDigits(MOST_CHARACTERS)} characters`,
         );
       }
-      if (end !== undefined) return text.slice(at, (at = end));
+      if (end !== undefined) return parseValue(text.slice(at, (at = end)));
       if (!(await readMore())) throw cutShort();
     }
   }

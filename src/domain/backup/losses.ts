@@ -14,10 +14,11 @@ export function lossesFrom(current: Shop, incoming: Shop): Losses {
     (last, { createdAt }) => (createdAt > last ? createdAt : last),
     '',
   );
+  const highest = incoming.bookings.at(-1)?.number ?? 0;
   const losses = { newer: 0, changed: 0 };
   for (const { id, number, createdAt, updatedAt } of current.bookings) {
     const earlier = inFile.get(id);
-    const isNewer = number >= incoming.settings.nextBookingNumber || createdAt > lastTaken;
+    const isNewer = number > highest || createdAt > lastTaken;
     if (earlier && updatedAt > earlier.updatedAt) losses.changed += 1;
     if (!earlier && isNewer) losses.newer += 1;
   }
