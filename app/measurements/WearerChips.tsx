@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Chip, ChipStrip } from '@/components/Chip';
+import { Chip } from '@/components/Chip';
+import { Row } from '@/components/layout';
 import { isSameWearer } from '@/domain/measurements/sets';
 
 interface Props {
@@ -13,15 +14,16 @@ interface Props {
 export function WearerChips({ wearers, chosen, onChoose }: Props): ReactElement | null {
   if (wearers.length === 0) return null;
   return (
-    <ChipStrip>
+    <Row wrap>
       {['', ...wearers].map((wearer) => (
         <Chip
           key={wearer}
-          title={wearer === '' ? 'For the customer' : `For ${wearer}`}
+          title={wearer || 'Customer'}
+          label={wearer === '' ? 'For the customer' : `For ${wearer}`}
           selected={isSameWearer(wearer, chosen)}
           onPress={() => onChoose(wearer)}
         />
       ))}
-    </ChipStrip>
+    </Row>
   );
 }

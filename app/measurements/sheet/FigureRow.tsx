@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { useField } from '@/components/form/useField';
 import { InSight } from '@/components/InSight';
-import { Column, Row } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { ErrorText, Warning } from '@/components/Notice';
 import { Caption, Text } from '@/components/Text';
 import { TextBox } from '@/components/TextBox';
 import { lastFigureOf, readRow, type Sheet, type SheetRow } from '@/domain/measurements/sheet';
 import type { SheetValues } from '@/domain/measurements/sheetForm';
+import { space } from '@/theme/measures';
 import { lettering } from '@/theme/type';
 
 import { SELECT_ON_FOCUS } from './selectOnFocus';
@@ -37,12 +38,12 @@ export function FigureRow({ row, sheet, sheetForm, autoFocus }: Props): ReactEle
   return (
     <InSight ref={frameRef} gap="tight">
       <Row gap="between">
-        <Column fill aria-hidden>
-          <Text as="strong" tone={isFocused ? 'bronze' : 'ink'}>
+        <Row fill spread wrap gap="hair">
+          <Text as="strong" tone={isFocused ? 'bronze' : 'ink'} aria-hidden>
             {row.label}
           </Text>
-        </Column>
-        {last !== undefined && <Caption as="smallFigure">{`Last ${last}`}</Caption>}
+          {last !== undefined && <Caption as="smallFigure">{`Last ${last}`}</Caption>}
+        </Row>
         <TextBox
           ref={(box) => {
             inputRef.current = box;
@@ -81,5 +82,12 @@ export function FigureRow({ row, sheet, sheetForm, autoFocus }: Props): ReactEle
 const { fontFamily, fontSize, fontVariant } = lettering.figure;
 
 const styles = StyleSheet.create({
-  box: { width: '38%', fontFamily, fontSize, fontVariant, textAlign: 'center' },
+  box: {
+    width: '38%',
+    paddingHorizontal: space.tight,
+    fontFamily,
+    fontSize,
+    fontVariant,
+    textAlign: 'center',
+  },
 });

@@ -1,6 +1,6 @@
 import { formatFigure } from './format';
 import { figuresOfLine, type ItemFigures } from './itemFigures';
-import { withSheet, type FormBeingTyped, type SheetContents } from './itemTyping';
+import { withSheet, type SheetContents } from './itemTyping';
 import { forNewWork, haveSameFigures } from './sets';
 import { blanksFor, type Typed } from './sheet';
 import type { MeasuredForm, MeasuredLine, TypedSheet } from './typedSheets';
@@ -130,7 +130,7 @@ export function offerFor(
 }
 
 /** The form's sheets once the user has taken the line's offer. */
-export function withOfferTaken(line: MeasuredLine, form: FormBeingTyped, shop: Shop): TypedSheet[] {
+export function withOfferTaken(line: MeasuredLine, form: MeasuredForm, shop: Shop): TypedSheet[] {
   const offer = offerFor(line, form, shop);
   if (!offer) return form.sheets;
   const sheets = offer.contents ? withSheet(line, form, shop, offer.contents) : form.sheets;

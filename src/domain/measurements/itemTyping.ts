@@ -11,12 +11,11 @@ import { findRecord } from '../shop/lookup';
 import type { Shop } from '../shop/shop';
 
 export type SheetContents = Pick<TypedSheet, 'unit' | 'typed' | 'moved'>;
-export type FormBeingTyped = MeasuredForm & Pick<TypedSheet, 'newCustomer'>;
 
 /** The form's sheets, with this as the line's own. */
 export function withSheet(
   line: MeasuredLine,
-  form: FormBeingTyped,
+  form: MeasuredForm,
   shop: Shop,
   { unit, typed, moved }: SheetContents,
 ): TypedSheet[] {
@@ -42,7 +41,7 @@ export function withSheet(
 /** The form's sheets after a visit to one line's sheet, given the form as it was before the visit. */
 export function withTyping(
   line: MeasuredLine,
-  form: FormBeingTyped,
+  form: MeasuredForm,
   shop: Shop,
   typed: Typed,
 ): TypedSheet[] {
@@ -56,7 +55,7 @@ export function withTyping(
 }
 
 /** The form's sheets once a line is to have no figures, as for a small alteration. */
-export function withoutFigures(line: MeasuredLine, form: FormBeingTyped, shop: Shop): TypedSheet[] {
+export function withoutFigures(line: MeasuredLine, form: MeasuredForm, shop: Shop): TypedSheet[] {
   return withTyping(line, form, shop, blanksFor(figuresOfLine(line, form, shop).sheet));
 }
 

@@ -40,17 +40,20 @@ export interface MeasuredForm {
   isEdit: boolean;
   customerId: string;
   newCustomerId: string;
+  newCustomer: TypedSheet['newCustomer'];
   items: MeasuredLine[];
   sheets: TypedSheet[];
 }
 
+/** A copy, since the form changes its items in place. */
 export function measuredPart(form: MeasuredForm): MeasuredForm {
-  const { id, isEdit, customerId, newCustomerId, items, sheets } = form;
+  const { id, isEdit, customerId, newCustomerId, newCustomer, items, sheets } = form;
   return {
     id,
     isEdit,
     customerId,
     newCustomerId,
+    newCustomer,
     items: items.map(({ id, garmentTypeId, wearer }) => ({ id, garmentTypeId, wearer })),
     sheets,
   };

@@ -1,34 +1,37 @@
 import type { ReactElement } from 'react';
+import { useWatch, type Path } from 'react-hook-form';
 
 import { Button, IconButton } from '@/components/Button';
 import { Inset } from '@/components/Card';
 import { useField } from '@/components/form/useField';
 import { Column, Row } from '@/components/layout';
 import { ErrorText, Warning } from '@/components/Notice';
-import { Caption } from '@/components/Text';
+import { Caption, Label } from '@/components/Text';
+import type { BookingValues } from '@/domain/editor/values';
 import { figuresOfLine, figuresShown } from '@/domain/measurements/itemFigures';
 import { offerFor, withOfferTaken } from '@/domain/measurements/itemOffers';
 import { wearersOnOffer, withoutFigures } from '@/domain/measurements/itemTyping';
 import { isolated, joinPresent } from '@/domain/values/text';
 import { useIsWhole, useShop } from '@/hooks/useStores';
 
-import { useMeasuredLine } from './useMeasuredLine';
 import { FigureGrid } from '../../../measurements/FigureGrid';
 import { WearerChips } from '../../../measurements/WearerChips';
-import { useEditor } from '../editorContext';
+import { useEditor, type ItemPlace } from '../editorContext';
+
+/** The form as it stands. Only a field that has a say in the figures draws them again. */
+function useFormValues(...alsoWatched: Path<BookingValues>[]): BookingValues {
+  const { form } = useEditor();
+  useWatch({ control: form.control, name: ['customerId', 'sheets', ...alsoWatched], exact: true });
+  return form.getValues();
+}
 
 /** An open item's wearer and figures. It takes no room while there are none. */
-export function ItemMeasurements({
-  id,
-  position,
-}: {
-  id: string;
-  position: number;
-}): ReactElement | null {
+export function ItemMeasurements({ id, position }: ItemPlace): ReactElement | null {
   const shop = useShop();
   const isWhole = useIsWhole();
   const booking = useEditor().form;
-  const { line, form } = useMeasuredLine(id);
+  const form = useFormValues(`items.${position}.garmentTypeId`);
+  const line = form.items.find((item) => item.id === id);
   const wearer = useField({ control: booking.control, name: `items.${position}.wearer` });
   const { error, frameRef } = wearer;
   if (!line || line.garmentTypeId === '') return null;
@@ -45,6 +48,7 @@ export function ItemMeasurements({
 
   return (
     <Column ref={frameRef} collapsable={false} gap="close">
+      {wearers.length > 0 && <Label>For whom</Label>}
       <WearerChips wearers={wearers} chosen={wearer.value} onChoose={wearer.onChange} />
       {shown && (
         <Inset>
@@ -76,10 +80,11 @@ export function ItemMeasurements({
 /** The same in one line, for a folded item. */
 export function MeasurementsLine({ id }: { id: string }): ReactElement | null {
   const shop = useShop();
-  const { line, form } = useMeasuredLine(id);
+  const form = useFormValues();
+  const line = form.items.find((item) => item.id === id);
   if (!line) return null;
   const text = joinPresent([
-    line.wearer?.trim() && `For ${isolated(line.wearer.trim())}`,
+    line.wearer.trim() && `For ${isolated(line.wearer.trim())}`,
     figuresShown(figuresOfLine(line, form, shop))?.source,
   ]);
   return (

@@ -11,11 +11,9 @@ import { useShop } from '@/hooks/useStores';
 
 import { MeasuringSheet } from '../../../measurements/sheet/MeasuringSheet';
 import { useSheetForm } from '../../../measurements/sheet/useSheetForm';
-import { useEditor } from '../editorContext';
+import { useEditor, type ItemPlace } from '../editorContext';
 
-interface Props {
-  id: string;
-  position: number;
+interface Props extends ItemPlace {
   type: GarmentType;
   onClose: () => void;
 }
@@ -24,10 +22,7 @@ interface Props {
 export function ItemSheet({ id, position, type, onClose }: Props): ReactElement {
   const shop = useShop();
   const booking = useEditor().form;
-  const [opened] = useState(() => {
-    const values = booking.getValues();
-    return { ...measuredPart(values), newCustomer: values.newCustomer };
-  });
+  const [opened] = useState(() => measuredPart(booking.getValues()));
   const lineFor = (wearer: string): MeasuredLine => ({ id, garmentTypeId: type.id, wearer });
 
   const sheetForm = useSheetForm((wearer) => figuresOfLine(lineFor(wearer), opened, shop).sheet, {
@@ -40,7 +35,9 @@ export function ItemSheet({ id, position, type, onClose }: Props): ReactElement 
     form.subscribe({
       formState: { values: true },
       callback: ({ values }) => {
-        booking.setValue(`items.${position}.wearer`, values.wearer);
+        const wearerField = `items.${position}.wearer` as const;
+        if (booking.getValues(wearerField) !== values.wearer)
+          booking.setValue(wearerField, values.wearer);
         booking.setValue(
           'sheets',
           withTyping(lineFor(values.wearer), opened, shop, typedIn(values)),

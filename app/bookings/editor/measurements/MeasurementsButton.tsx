@@ -7,11 +7,11 @@ import { findRecord } from '@/domain/shop/lookup';
 import { useShop } from '@/hooks/useStores';
 import { space } from '@/theme/measures';
 
-import { useEditor } from '../editorContext';
+import { useEditor, type ItemPlace } from '../editorContext';
 import { ItemSheet } from './ItemSheet';
 
 /** Offered once the item has a garment, since the garment decides what is measured. */
-export function MeasurementsButton(place: { id: string; position: number }): ReactElement | null {
+export function MeasurementsButton(place: ItemPlace): ReactElement | null {
   const { control } = useEditor().form;
   const typeId = useWatch({ control, name: `items.${place.position}.garmentTypeId`, exact: true });
   const type = findRecord(useShop(), 'garmentTypes', typeId);
@@ -27,5 +27,5 @@ export function MeasurementsButton(place: { id: string; position: number }): Rea
 
 // It stands in the item's heading, and reaches into the padding so that the card grows no taller.
 const styles = StyleSheet.create({
-  overhanging: { maxWidth: '65%', marginVertical: -space.close },
+  overhanging: { maxWidth: '100%', marginVertical: -space.close },
 });
