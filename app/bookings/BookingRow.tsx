@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   opener: { flexGrow: 1, flexBasis: NARROWEST_LINES },
   lines: { padding: space.between, paddingLeft: space.gutter },
   beforeHandOver: { paddingRight: 0 },
-  figures: { rowGap: 0 },
+  figures: { gap: 0, columnGap: space.close },
   owed: { fontFamily: face.medium },
   side: {
     alignItems: 'flex-end',
