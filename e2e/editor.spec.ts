@@ -207,6 +207,31 @@ test('removals are undone one after another, and later typing stays', async ({ a
   await app.lacks('Undo');
 });
 
+test('a double tap on Remove removes one item, and presses nothing that moves under it', async ({
+  app,
+}) => {
+  await startBooking(app);
+  await app.tap('Duplicate', 'Duplicate', /^Item 1 ·/);
+  await app.button('Remove').dblclick();
+  await app.sees('Item 1 removed', 'Estimated total ₹800', 'Due Wed, 17 Mar 2027');
+  await expect(app.page.locator('input:focus, textarea:focus')).toHaveCount(0);
+});
+
+test('with the keyboard up the footer stays one row, whatever the amounts', async ({
+  app,
+  page,
+}) => {
+  await startBooking(app);
+  await page.setViewportSize({ width: 360, height: 380 });
+  await app.type({ Quantity: '99', 'Amount received at shop': '999999.50' });
+  const save = (await app.button('Save booking').boundingBox())!;
+  for (const figure of ['Estimated total ₹39,600', 'Advance excess ₹9,60,399.50']) {
+    const { y, height } = (await page.getByLabel(figure).boundingBox())!;
+    expect(y).toBeGreaterThanOrEqual(save.y);
+    expect(y + height).toBeLessThanOrEqual(save.y + save.height);
+  }
+});
+
 test('several drafts wait on Home, and none goes without a question', async ({ app, page }) => {
   const draft = (name: string, button: string) =>
     page.getByRole('group', { name }).getByRole('button', { name: button });

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button, ButtonRow } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { Column, Row } from '@/components/layout';
 import { Tappable } from '@/components/Tappable';
 import { Caption, Text } from '@/components/Text';
 import { workAhead } from '@/domain/editor/workload';
-import { formatDayWithWeekday } from '@/domain/values/dates';
 import { countOf } from '@/domain/values/format';
 import { useShop, useToday } from '@/hooks/useStores';
 import { corner, size, space } from '@/theme/measures';
@@ -37,24 +36,24 @@ export function DueDays({ onClose }: { onClose: () => void }): ReactElement {
       title="Due date"
       onDismiss={onClose}
       actions={
-        <Row>
+        <ButtonRow>
           <Button kind="secondary" title="Close" onPress={onClose} />
           <Button kind="outlined" title="Another day" onPress={chooseAnother} />
-        </Row>
+        </ButtonRow>
       }
     >
       <Caption>Unfinished pieces already due on each day.</Caption>
       <Row wrap style={styles.days}>
-        {days.map(({ day, pieces }) => (
+        {days.map(({ day, name, pieces }) => (
           <Tappable
             key={day}
-            label={`${formatDayWithWeekday(day)}, ${countOf(pieces, 'piece')}`}
+            label={`${name}, ${countOf(pieces, 'piece')}`}
             selected={day === dueDate}
             onPress={() => choose(day)}
             style={[styles.day, day === dueDate && styles.chosen]}
           >
             <Column gap="hair">
-              <Text as="strong">{formatDayWithWeekday(day).replace(/ \d+$/, '')}</Text>
+              <Text as="strong">{name}</Text>
               <Row>
                 <Caption>{countOf(pieces, 'piece')}</Caption>
                 <Column fill>

@@ -19,21 +19,28 @@ export function Totals(): ReactElement {
     ({ estimate }) =>
       [estimate.total, estimate.discount, estimate.incomplete, estimate.allGiven] as const,
   );
+  const totalFigure = { label: 'Estimated total', value: money(total) };
+  const standingFigure = {
+    label: STANDING_LABELS[standing.kind],
+    value: money(standing.amount),
+    tone: standingTone(standing),
+  };
   return (
     <>
-      <Row spread wrap>
-        <Figure large={!isShort} stacked="left" label="Estimated total" value={money(total)} />
-        {discount > 0 && !isShort && (
-          <Figure large stacked="right" label="Discount" value={money(discount)} />
-        )}
-        <Figure
-          large={!isShort}
-          stacked="right"
-          label={STANDING_LABELS[standing.kind]}
-          value={money(standing.amount)}
-          tone={standingTone(standing)}
-        />
-      </Row>
+      {isShort ? (
+        <>
+          <Figure narrow {...totalFigure} />
+          <Figure narrow {...standingFigure} />
+        </>
+      ) : (
+        <Row spread wrap>
+          <Figure large stacked="left" {...totalFigure} />
+          {discount > 0 && (
+            <Figure large stacked="right" label="Discount" value={money(discount)} />
+          )}
+          <Figure large stacked="right" {...standingFigure} />
+        </Row>
+      )}
       <Warning
         message={incomplete && (isShort ? 'Incomplete' : 'Incomplete: not all is counted yet')}
       />

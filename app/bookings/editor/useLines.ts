@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
+import { useShieldOnChange } from '@/components/TapShield';
 import { linesForService } from '@/domain/editor/offers';
 import {
   itemRemoval,
@@ -50,6 +51,8 @@ export function useLines(): Lines {
   const items = useFieldArray({ control: form.control, name: 'items', keyName: 'key' });
   const services = useFieldArray({ control: form.control, name: 'services', keyName: 'key' });
   const [removals, setRemovals] = useState<Removal[]>([]);
+  // The page moves when items come or go, and a second tap would land on some other chip.
+  useShieldOnChange(items.fields);
 
   function linesNow(): BookingLines {
     const [items, services] = form.getValues(['items', 'services']);
