@@ -8,7 +8,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { BehindDialogs } from '@/components/Dialog';
-import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ICON_FONT } from '@/components/Icon';
 import { KeyboardSpace } from '@/components/KeyboardSpace';
 import { TapShield } from '@/components/TapShield';
@@ -20,6 +19,7 @@ import { palette } from '@/theme/palette';
 import { FONT_FILES } from '@/theme/type';
 
 import { Navigator } from './Navigator';
+import { CrashGuard } from './recovery/CrashGuard';
 import { LaunchProblemScreen } from './recovery/LaunchProblemScreen';
 import { GestureRoot } from './shared/GestureRoot';
 import { KitProvider } from './shared/KitProvider';
@@ -43,7 +43,7 @@ export function App({ stores }: { stores: AppStores }): ReactElement {
         <StoresContext value={stores}>
           <KitProvider>
             <KeyboardSpace>
-              <ErrorBoundary>
+              <CrashGuard>
                 <PaperProvider theme={paperTheme}>
                   <BehindDialogs>
                     {canDraw &&
@@ -54,7 +54,7 @@ export function App({ stores }: { stores: AppStores }): ReactElement {
                       ))}
                   </BehindDialogs>
                 </PaperProvider>
-              </ErrorBoundary>
+              </CrashGuard>
             </KeyboardSpace>
           </KitProvider>
         </StoresContext>
