@@ -11,12 +11,14 @@ interface Props {
   value: string;
   tone?: Tone;
   large?: boolean;
+  /** A label in small letters, where a line has no room for capitals. */
+  narrow?: boolean;
   /** The value goes under the label, not opposite it, and both keep to this side. */
   stacked?: 'left' | 'right';
 }
 
 /** A label and its figure, which are read out as one: "Balance ₹560". */
-export function Figure({ label, value, tone, large, stacked }: Props): ReactElement {
+export function Figure({ label, value, tone, large, narrow, stacked }: Props): ReactElement {
   return (
     <Column
       accessible
@@ -24,7 +26,7 @@ export function Figure({ label, value, tone, large, stacked }: Props): ReactElem
       aria-label={`${label} ${value}`}
       style={styles[stacked ?? 'inline']}
     >
-      {stacked ? <Caption>{label} </Caption> : <Label>{label} </Label>}
+      {stacked || narrow ? <Caption>{label} </Caption> : <Label>{label} </Label>}
       <Text as={large ? 'figure' : 'amount'} tone={tone}>
         {value}
       </Text>
