@@ -13,6 +13,7 @@ import { EraseData } from './EraseData';
 import { ExportData } from './ExportData';
 import { ImportData } from './ImportData';
 import { LastBackup } from './LastBackup';
+import { ProblemLog } from './ProblemLog';
 import { ShopDetailsCard } from './ShopDetailsCard';
 import { PushedScreen } from '../shared/PushedScreen';
 
@@ -39,6 +40,7 @@ export function SettingsScreen(): ReactElement {
           key={JSON.stringify(settingsValues(shop.settings))}
           settings={shop.settings}
         />
+        <ProblemLog />
         <Card title="Start again">
           <EraseData title="Erase all data" />
         </Card>

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
 import type { OnProgress } from '@/domain/shop/progress';
+import { Refusal } from '@/domain/shop/refusal';
 
 import { messageOf } from './notify';
+import { useStores } from './useStores';
 
 export interface Progress {
   title: string;
@@ -27,6 +29,7 @@ export interface LongTask {
  * with no room to show `failure` passes `onFailure`.
  */
 export function useLongTask(onFailure?: (message: string) => void): LongTask {
+  const { log } = useStores();
   const [busy, setBusy] = useState(false);
   const [progress, setProgress] = useState<Progress>();
   const [failure, setFailure] = useState<string>();
@@ -47,7 +50,10 @@ export function useLongTask(onFailure?: (message: string) => void): LongTask {
     setBusy(true);
     setFailure(undefined);
     void task(onProgress)
-      .catch((error: unknown) => (onFailure ?? setFailure)(messageOf(error, words)))
+      .catch((error: unknown) => {
+        if (!(error instanceof Refusal)) log.record(words, error);
+        (onFailure ?? setFailure)(messageOf(error, words));
+      })
       .finally(() => {
         setBusy(false);
         setProgress(undefined);

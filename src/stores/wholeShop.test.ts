@@ -2,9 +2,14 @@ import * as fc from 'fast-check';
 
 import { Refusal } from '@/domain/shop/refusal';
 import type { Shop } from '@/domain/shop/shop';
+import { generateShop } from 'testing/generateShop';
 import { seededRandom } from 'testing/random';
 import { ACTIONS } from 'testing/randomAction';
+import { imported } from 'testing/reimport';
+import { TODAY } from 'testing/smallShop';
 import { noProgress, TestDevice } from 'testing/testDevice';
+
+import { createAppStores } from './appStores';
 
 /** Day by day, in BigInt thousandths, sharing nothing with the app's replay. */
 function replayedLevel({ stockEntries }: Shop, productId: string): number {
@@ -79,4 +84,15 @@ test('a cancelled picker and a refused file change nothing', async () => {
   device.file = '{}';
   await expect(wholeShop.pickBackup(noProgress)).rejects.toThrow(Refusal);
   expect(device.store.values).toEqual(before);
+});
+
+test('an export straight after launch holds the history too', async () => {
+  const device = new TestDevice();
+  const whole = generateShop(400, 2, TODAY);
+  await (await device.launch()).wholeShop.replaceWith(whole);
+  const { start, shop, wholeShop } = createAppStores(device.services());
+  await start();
+  expect(shop.getState().isWhole).toBe(false);
+  await wholeShop.backups.share(noProgress);
+  expect(await imported(device.file!)).toEqual(whole);
 });

@@ -28,6 +28,11 @@ test('the frozen version 1 backup opens whole, and exports as it came', async ()
   });
 });
 
+test('the frozen version 2 backup opens whole, and exports as it came', async () => {
+  const text = readFileSync('fixtures/backup-v2.json', 'utf8');
+  expect(JSON.parse(await exported(await shopIn(text)))).toEqual(JSON.parse(text));
+});
+
 test.each<BufferEncoding>(['latin1', 'utf16le'])(
   'a file saved as %s is refused, not misread',
   async (encoding) => {
@@ -187,6 +192,8 @@ test.each<[string, string]>([
       Object.assign(file.bookings[1], { dueTime: null, trialDate: '', notes: null }),
     ),
   ],
+  ['times with an offset', TEXT.replaceAll('T06:30:00.000Z', 'T12:00:00+05:30')],
+  ['times with a space and a bare offset', TEXT.replaceAll('T06:30:00.000Z', ' 01:30-0500')],
   ['bookings in another order', edited((file) => file.bookings.reverse())],
   [
     'a wrong or missing onHand',

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import { LIMITS } from './limits';
@@ -107,9 +108,18 @@ export function timeOfDay(label: string): Rule<string> {
   return z.string(message).regex(/^([01]\d|2[0-3]):[0-5]\d$/, message);
 }
 
+const DATE_AND_TIME = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d[\d:.]*(Z|[+-]\d\d:?\d\d)?$/;
+
+/** The app writes times in UTC and compares them as text, so a file's other forms become that. */
+function inUtc(text: string): string {
+  if ((text[10] === 'T' && text.endsWith('Z')) || !DATE_AND_TIME.test(text)) return text;
+  const moment = parseISO(text);
+  return Number.isNaN(moment.getTime()) ? text : moment.toISOString();
+}
+
 export function instant(label: string): Rule<string> {
   const message = `${label} must be a real date and time, written like 2027-03-10T06:30:00Z`;
-  return z.iso.datetime({ offset: true, local: true, error: message }).max(40, message);
+  return z.string(message).max(40, message).overwrite(inUtc).check(z.iso.datetime(message));
 }
 
 export function flag(label: string): Rule<boolean> {
