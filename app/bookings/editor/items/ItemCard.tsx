@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import type { View } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -72,8 +72,8 @@ export function ItemCard({
 
   return (
     <Card ref={card}>
-      <Row gap="gutter">
-        <Column fill>
+      <Row wrap gap="gutter">
+        <Column style={styles.heading}>
           <Disclosure
             open={isOpen}
             onToggle={() => openItem(isOpen ? undefined : id, { show: true })}
@@ -116,3 +116,6 @@ export function ItemCard({
     </Card>
   );
 }
+
+// As wide as its words, so that with large text the button beside it goes to a line of its own.
+const styles = StyleSheet.create({ heading: { flexGrow: 1, maxWidth: '100%' } });
