@@ -6,7 +6,9 @@ import { tourBooks } from './tours/books';
 import { tourEditorParts } from './tours/editor';
 import { tourMeasurements } from './tours/measurements';
 import { tourMoney } from './tours/money';
+import { tourOffice } from './tours/office';
 import { tourPapers } from './tours/papers';
+import { tourSearch } from './tours/search';
 
 export type Stop = (name: string) => Promise<void>;
 
@@ -23,8 +25,10 @@ export const TOURS: Tour[] = [
   { name: 'the counter', visit: tourBusyShop },
   { name: 'the editor', visit: tourEditorParts },
   { name: 'measurements', visit: tourMeasurements },
+  { name: 'searching', visit: tourSearch },
   { name: 'money', visit: tourMoney },
   { name: 'the books', visit: tourBooks },
+  { name: 'the office', visit: tourOffice },
   { name: 'papers', visit: tourPapers },
 ];
 

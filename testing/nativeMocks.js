@@ -5,12 +5,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo-crypto', () => ({
-  randomUUID: () => require('node:crypto').randomUUID(),
-  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
-  digestStringAsync: async (algorithm, text) =>
-    require('node:crypto').createHash(algorithm).update(text).digest('hex'),
-}));
+jest.mock('expo-crypto', () => require('./fakeCrypto'));
 jest.mock('expo-file-system', () => require('./fakeFileSystem'));
 
 // FlashList draws no rows until it has measured them, and jest has no layout.

@@ -10,55 +10,57 @@ import { onSceneChange } from './scene';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-type Shown = ToastConfigParams<{ actions?: { title: string; run: () => void }[] }>;
+type Shown = ToastConfigParams<{ actions: { title: string; run: () => void }[] }>;
 
-const NO_ACTIONS: never[] = [];
-
-function bubble(colour: string): ToastConfig[string] {
-  return function Bubble({ text1, props, isVisible, hide }: Shown) {
-    const { actions = NO_ACTIONS } = props;
-    const hasActions = actions.length > 0;
-    // On another screen, "Undo" would be taken to mean something on that one.
-    const [withdrawn, setWithdrawn] = useState<typeof actions>();
-    useEffect(
-      () => (hasActions ? onSceneChange(() => setWithdrawn(actions)) : undefined),
-      [hasActions, actions],
-    );
-    if (!isVisible || (hasActions && actions === withdrawn)) return null;
-    return (
-      <View style={[styles.bubble, !hasActions && styles.centred, { backgroundColor: colour }]}>
-        <View role="alert" style={styles.message}>
-          <Text as="chip" tone="card" style={!hasActions && styles.centredWords}>
-            {text1}
-          </Text>
-        </View>
-        {actions.map(({ title, run }) => (
-          <Tappable
-            key={title}
-            style={styles.action}
-            onPress={() => {
-              hide();
-              run();
-            }}
-          >
-            <Text as="capitals" tone="card" style={styles.link}>
-              {title}
-            </Text>
-          </Tappable>
-        ))}
+function Bubble({ text1, props, hide, colour }: Shown & { colour: string }): ReactElement | null {
+  const { actions } = props;
+  const hasActions = actions.length > 0;
+  const [withdrawn, setWithdrawn] = useState<typeof props>();
+  useEffect(
+    () =>
+      onSceneChange(({ dialogOpened }) => {
+        // It could cover a dialog's first field, and on another screen "Undo" would mislead.
+        if (dialogOpened || hasActions) setWithdrawn(props);
+      }),
+    [hasActions, props],
+  );
+  if (props === withdrawn) return null;
+  return (
+    <View style={[styles.bubble, !hasActions && styles.centred, { backgroundColor: colour }]}>
+      <View role="alert" style={styles.message}>
+        <Text as="chip" tone="card" style={!hasActions && styles.centredWords}>
+          {text1}
+        </Text>
       </View>
-    );
-  };
+      {actions.map(({ title, run }) => (
+        <Tappable
+          key={title}
+          style={styles.action}
+          onPress={() => {
+            hide();
+            run();
+          }}
+        >
+          <Text as="capitals" tone="card" style={styles.link}>
+            {title}
+          </Text>
+        </Tappable>
+      ))}
+    </View>
+  );
 }
 
-const BUBBLES: ToastConfig = { success: bubble(palette.walnut), error: bubble(palette.red) };
+const BUBBLES: ToastConfig = {
+  success: (shown) => shown.isVisible && <Bubble {...shown} colour={palette.walnut} />,
+  error: (shown) => shown.isVisible && <Bubble {...shown} colour={palette.red} />,
+};
 
 /** Over the header's title and clear of Back. A tap goes through all of it but its actions. */
 export function Toasts(): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View style={styles.layer}>
-      <Toast config={BUBBLES} topOffset={top + space.tight} swipeable={false} />
+      <Toast config={BUBBLES} topOffset={top + space.hair} swipeable={false} />
     </View>
   );
 }
@@ -79,7 +81,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     width: '100%',
     maxWidth: size.dialog,
-    minHeight: size.input,
+    minHeight: size.target,
     paddingHorizontal: space.tight,
     borderRadius: corner.button,
     pointerEvents: 'box-none',

@@ -2,23 +2,25 @@ import { useLayoutEffect } from 'react';
 
 import { useShieldOnChange } from './TapShield';
 
-const listeners = new Set<() => void>();
+type Listener = (change: { dialogOpened: boolean }) => void;
 
-function announce(): void {
-  listeners.forEach((listener) => listener());
+const listeners = new Set<Listener>();
+
+function announce(dialogOpened: boolean): void {
+  listeners.forEach((listener) => listener({ dialogOpened }));
 }
 
-/** For a screen or a dialog: says that what is under the user's finger has been replaced. */
-export function useScene(name?: string): void {
-  useShieldOnChange(name);
+/** For a screen, or a dialog with this title: says that what the user was looking at is replaced. */
+export function useScene(dialogTitle?: string): void {
+  useShieldOnChange(dialogTitle);
   useLayoutEffect(() => {
-    announce();
-    return announce;
-  }, [name]);
+    announce(dialogTitle !== undefined);
+    return () => announce(false);
+  }, [dialogTitle]);
 }
 
 /** Calls back whenever a screen or dialog comes or goes. Returns the function that stops this. */
-export function onSceneChange(listener: () => void): () => void {
+export function onSceneChange(listener: Listener): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }

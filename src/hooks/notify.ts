@@ -14,7 +14,7 @@ export function confirmDone(message: string, ...actions: ToastAction[]): void {
 }
 
 export function reportProblem(message: string): void {
-  Toast.show({ type: 'error', text1: message, visibilityTime: 5_000 });
+  Toast.show({ type: 'error', text1: message, props: { actions: [] }, visibilityTime: 5_000 });
 }
 
 /** A Refusal explains itself. Anything else gets the caller's words. */
