@@ -136,7 +136,7 @@ test('Slip is in sight on a small phone, however long the notes', async ({ app, 
 
 test('an order from the old book shows its bill number and its real day', async ({ app, page }) => {
   const small = new SmallShop();
-  small.book({ bookedOn: '2027-02-22', oldBillNumber: 'B-17', stage: 'Ready' });
+  small.book({ bookedOn: '2027-02-22', oldBillNumber: 'B-17' });
   await app.import(small.shop);
   await app.tap('Bookings', /^Booking 1,/);
   await app.sees('Old bill B-17', 'Mon, 22 Feb 2027');

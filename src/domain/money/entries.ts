@@ -34,7 +34,7 @@ export function paymentEntry({ receivedAt, ...payment }: Payment): MoneyEntry {
   return { ...payment, kind: 'payment', at: receivedAt };
 }
 
-export function returnEntry({ returnedAt, ...moneyReturn }: MoneyReturn): MoneyEntry {
+function returnEntry({ returnedAt, ...moneyReturn }: MoneyReturn): MoneyEntry {
   return { ...moneyReturn, kind: 'return', at: returnedAt };
 }
 
