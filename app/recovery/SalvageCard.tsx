@@ -23,7 +23,10 @@ interface Props {
 }
 
 /** What is lost and what is left, so that the user knows before choosing. */
-export function SalvageCard({ damage, kept: { shop, savedAt } }: Props): ReactElement {
+export function SalvageCard({
+  damage,
+  kept: { shop, realCustomers, savedAt },
+}: Props): ReactElement {
   const { launch } = useStores();
   const task = useLongTask();
   const lost = describeLosses(damage);
@@ -49,7 +52,7 @@ export function SalvageCard({ damage, kept: { shop, savedAt } }: Props): ReactEl
       <Inset>
         <Label>{damage.isEmpty ? 'In the safety copy' : 'Can be read'}</Label>
         <Text>
-          {`${countOf(shop.bookings.length, 'booking')} and ${countOf(shop.customers.length, 'customer')}`}
+          {`${countOf(shop.bookings.length, 'booking')} and ${countOf(realCustomers, 'customer')}`}
         </Text>
         {savedAt && <Caption>{`Last saved ${formatInstant(savedAt)}`}</Caption>}
       </Inset>

@@ -45,7 +45,7 @@ export async function examine(
     return { standing, damage, damagedTexts };
   }
 
-  const { shop, rejected, ...lost } = await salvage(findings, context, onProgress);
+  const { shop, rejected, realCustomers, ...lost } = await salvage(findings, context, onProgress);
   if (rejected.length > 0) damagedTexts.set('records', JSON.stringify(rejected));
   const { format, savedAt, isUncertain } = findings;
   const paged = {
@@ -57,7 +57,9 @@ export async function examine(
   return {
     standing,
     held: { shop, paged },
-    damage: isWhole ? undefined : { ...lost, kept: { shop, savedAt }, isUncertain, isEmpty },
+    damage: isWhole
+      ? undefined
+      : { ...lost, kept: { shop, realCustomers, savedAt }, isUncertain, isEmpty },
     damagedTexts,
   };
 }

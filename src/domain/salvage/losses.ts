@@ -15,7 +15,7 @@ export interface Loss {
 /** What the user is shown before choosing what to do with a damaged shop. */
 export interface Damage {
   /** Absent if nothing can be read. */
-  kept?: { shop: Shop; savedAt?: string };
+  kept?: { shop: Shop; realCustomers: number; savedAt?: string };
   losses: readonly Loss[];
   settingsAreLost: boolean;
   standIns: number;

@@ -36,6 +36,8 @@ export interface Salvage {
   rejected: unknown[];
   settingsAreLost: boolean;
   standIns: number;
+  /** Those that are not stand-ins. */
+  realCustomers: number;
 }
 
 function numberIn(value: unknown, field: string): number | undefined {
@@ -108,5 +110,6 @@ export async function salvage(
     rejected,
     settingsAreLost: 'problem' in settings,
     standIns: recordCount(mended) - recordCount(read),
+    realCustomers: read.customers.length,
   };
 }
