@@ -23,7 +23,7 @@ import {
 
 type Line = ComponentProps<typeof MenuRow>;
 
-const COUNTING = 'Counting the bookings that are newer than the last backup…';
+const COUNTING = 'Counting the bookings that no backup holds…';
 
 function captionOf({ newerBookings, lastDay }: Reminder): string {
   const count = groupDigits(newerBookings);
