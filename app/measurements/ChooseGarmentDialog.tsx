@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
 import { Dialog } from '@/components/Dialog';
-import { Row } from '@/components/layout';
 import { Caption } from '@/components/Text';
 import { useShop } from '@/hooks/useStores';
+
+import { OfferChips } from '../bookings/editor/OfferChips';
 
 interface Props {
   onChoose: (garmentTypeId: string) => void;
@@ -20,12 +20,16 @@ export function ChooseGarmentDialog({ onChoose, onClose }: Props): ReactElement 
       onDismiss={onClose}
       actions={<Button kind="secondary" title="Cancel" onPress={onClose} />}
     >
-      <Row wrap>
-        {types.map(({ id, name }) => (
-          <Chip key={id} title={name} onPress={() => onChoose(id)} />
-        ))}
-      </Row>
-      {types.length === 0 && <Caption>Add a garment type under Garments first.</Caption>}
+      <OfferChips
+        label="Garment type"
+        more="More types"
+        offers={types}
+        chosen={[]}
+        titleOf={({ name }) => name}
+        onChoose={onChoose}
+      >
+        {types.length === 0 && <Caption>Add a garment type under Garments first.</Caption>}
+      </OfferChips>
     </Dialog>
   );
 }

@@ -26,7 +26,7 @@ function keyedList<Entry extends { key: number }>(entry: z.ZodType<Entry>): z.Zo
     );
 }
 
-export const measurementFieldSchema = field.record({
+const measurementFieldSchema = field.record({
   key,
   label,
   /** For an adult, in inches. Only a guide. */
