@@ -4,9 +4,10 @@ import { compareText, sortKey } from '../values/text';
 export function positionIn<Entry>(
   list: readonly Entry[],
   isBefore: (entry: Entry) => boolean,
+  end = list.length,
 ): number {
   let low = 0;
-  let high = list.length;
+  let high = end;
   // Records mostly arrive in order, so the end is tried first.
   if (high > 0 && isBefore(list[high - 1] as Entry)) return high;
   while (low < high) {
@@ -31,13 +32,14 @@ export function mergeInto<Entry>(
   arrivals: readonly Entry[],
   compare: (left: Entry, right: Entry) => number,
 ): void {
-  let old = list.length - 1;
+  let unmoved = list.length;
   for (const arrival of arrivals) list.push(arrival);
   for (let waiting = arrivals.length; waiting > 0; waiting -= 1) {
     const arrival = arrivals[waiting - 1] as Entry;
-    for (; old >= 0 && compare(list[old] as Entry, arrival) > 0; old -= 1) {
-      list[old + waiting] = list[old] as Entry;
-    }
-    list[old + waiting] = arrival;
+    const position = positionIn(list, (entry) => compare(entry, arrival) <= 0, unmoved);
+    for (let from = unmoved - 1; from >= position; from -= 1)
+      list[from + waiting] = list[from] as Entry;
+    list[position + waiting - 1] = arrival;
+    unmoved = position;
   }
 }
