@@ -37,20 +37,26 @@ async function fromEitherStore(
   return { key, stored: await openPage(digest, key, spare), size, isFromCopy: true };
 }
 
+/** `atOnce` is quicker, for when there is little to read and no screen to keep moving. */
+export type Pace = 'atOnce' | 'inSteps';
+
 /** Takes each page from whichever store has it whole. */
 export async function readPages(
   place: StoragePlace,
   keys: readonly string[],
-  perRead = PAGES_PER_READ,
+  pace: Pace = 'inSteps',
 ): Promise<PageReading[]> {
-  const readings: PageReading[] = [];
-  for (let start = 0; start < keys.length; start += perRead) {
-    const batch = keys.slice(start, start + perRead);
+  async function readBatch(batch: readonly string[]): Promise<PageReading[]> {
     const texts = await readWhatCanBe(place.store, batch);
-    const opening = batch.map((key, position) => fromEitherStore(place, key, texts[position]));
-    readings.push(...(await Promise.all(opening)));
+    return Promise.all(batch.map((key, position) => fromEitherStore(place, key, texts[position])));
   }
-  return readings;
+
+  const batches: Promise<PageReading[]>[] = [];
+  for (let start = 0; start < keys.length; start += PAGES_PER_READ) {
+    batches.push(readBatch(keys.slice(start, start + PAGES_PER_READ)));
+    if (pace === 'inSteps') await batches.at(-1);
+  }
+  return (await Promise.all(batches)).flat();
 }
 
 export function pageFrom({ key, size, isFromCopy }: PageReading, stored: StoredPage): Page {
@@ -74,11 +80,11 @@ export async function readShelves(
   place: StoragePlace,
   root: Root,
   shelves: readonly Shelf[],
-  { base = EMPTY_LAYOUT, perRead }: { base?: Layout; perRead?: number } = {},
+  { base = EMPTY_LAYOUT, pace }: { base?: Layout; pace?: Pace } = {},
 ): Promise<ShelvesReading> {
   const listed = shelves.flatMap((shelf) => root.pages[shelf].map((page) => ({ shelf, page })));
   const keys = listed.map(({ shelf, page }) => keyOfListed(shelf, page));
-  const readings = await readPages(place, keys, perRead);
+  const readings = await readPages(place, keys, pace);
 
   const found = new Map(shelves.map((shelf) => [shelf, [] as Page[]]));
   const losses: Loss[] = [];

@@ -27,9 +27,6 @@ import {
 } from './shelves';
 import type { Paged } from './writePages';
 
-/** Nothing else is running at launch, so it can take larger reads than history does. */
-const PAGES_PER_LAUNCH_READ = 100;
-
 export interface Opened {
   shop: Shop;
   /** Present while the shop lacks its history. Nothing may be saved until it has finished. */
@@ -129,7 +126,7 @@ export function createRepository(place: StoragePlace, { now, newId }: Sources): 
     const [rootText] = await readWhatCanBe(store, [ROOT_KEY]);
     const root = await unseal<Root>(digest, rootText);
     if (root?.version !== FORMAT) return { shop: await examineAll(onProgress) };
-    const inHand = await readShelves(place, root, IN_HAND, { perRead: PAGES_PER_LAUNCH_READ });
+    const inHand = await readShelves(place, root, IN_HAND, { pace: 'atOnce' });
     if (inHand.losses.length > 0) return { shop: await examineAll(onProgress) };
 
     generation = root.generation;

@@ -26,6 +26,14 @@ interface PageWork {
   onProgress?: OnProgress;
 }
 
+/** One "₹" would make the engine hold a whole page at two bytes a character, and read it slower. */
+function inAscii(json: string): string {
+  return json.replace(
+    /[^ -~]/g,
+    (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 /** Writes the pages that differ, under new keys. Nothing reads them until a root lists them. */
 export async function writePages(
   { store, digest }: StoragePlace,
@@ -46,7 +54,10 @@ export async function writePages(
       const { json, ...page } = planned;
       const key = pageKey(collection, pageName(stamp.commit, attempted.length));
       const heading: Omit<StoredPage, 'records'> = { key, shelf, rank: page.rank, ...stamp };
-      const text = await seal(digest, `${JSON.stringify(heading).slice(0, -1)},"records":${json}}`);
+      const text = await seal(
+        digest,
+        `${inAscii(JSON.stringify(heading)).slice(0, -1)},"records":${json}}`,
+      );
       attempted.push(key);
       await store.write(key, text);
       pages.push({ ...page, key });
