@@ -22,15 +22,15 @@ export function useFollowToday(): void {
   }, [refreshToday]);
 }
 
-/** Builds the search indexes in short steps, so that neither launch nor the first search pays. */
+/** Brings the indexes up to date after a save or an import, in short steps, so that no key pays. */
 export function useWarmIndexes(): void {
   const shop = useShop();
   const isWhole = useIsWhole();
   useEffect(() => {
-    // History is warmed by the launch that reads it, before any screen is given it.
-    const collections = isWhole ? shop : { customers: shop.customers };
+    // Until then the launch that is reading history warms them.
+    if (!isWhole) return undefined;
     let timer = setTimeout(function step() {
-      if (!warmIndexes(collections)) timer = setTimeout(step);
+      if (!warmIndexes(shop)) timer = setTimeout(step);
     }, WARM_DELAY_MS);
     return () => clearTimeout(timer);
   }, [shop, isWhole]);

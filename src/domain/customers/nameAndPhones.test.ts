@@ -70,6 +70,10 @@ test('a second number becomes the alternate, unless that would replace one', () 
   expect(withPhonesApart({ phone, altPhone: '9000011111' }).phone).toBe(phone);
 });
 
+test('a pasted page of numbers is left whole, for its field to refuse', () => {
+  expect(phonesIn('90000 33333 '.repeat(2_000))).toHaveLength(1);
+});
+
 test('no invisible character stays in a phone', () => {
   const unseen = [0xad, 0x34f, 0x61c, 0x180e, 0x200b, 0x2064, 0x3164, 0xfe0f, 0xe0001, 0x7f, 0xa0];
   expect(cleanPhone(`90000${String.fromCodePoint(...unseen)}54321`)).toBe('9000054321');

@@ -3,6 +3,8 @@ import { plainDigits } from './text';
 const FEWEST_DIGITS = 7;
 const MOST_DIGITS = 15;
 const INDIAN_DIGITS = 10;
+/** Trying every cut is slow on a pasted page, which no field would take anyway. */
+const LONGEST_TO_SPLIT = 200;
 
 const PUNCTUATION = /[\s().,/\-\u2010-\u2015\u2212]/g;
 const BETWEEN_PHONES = /\s*(?:[/\\,;|&،]|\bor\b|\band\b)\s*|\s+(?=\(?\+)/i;
@@ -60,8 +62,10 @@ function splitAtGaps(typed: string): string[] {
 /** Each number in a phone field, as it was written. "022/23456789" is one: a code and its number. */
 export function phonesIn(typed: string): string[] {
   if (/^\+?\d+$/.test(typed)) return [typed];
+  const text = plainDigits(typed).replace(/\s+/g, ' ');
+  if (text.length > LONGEST_TO_SPLIT) return [text];
   const parts: string[] = [];
-  for (const part of plainDigits(typed).split(BETWEEN_PHONES).filter(Boolean)) {
+  for (const part of text.split(BETWEEN_PHONES).filter(Boolean)) {
     const code = parts.at(-1);
     const joined = `${code} ${part}`;
     if (code && digitCount(code) < FEWEST_DIGITS && couldBeOne(joined)) parts.splice(-1, 1, joined);
