@@ -72,6 +72,8 @@ export function createShopStore(
     onFailure: LoadWatchers['onHistoryFailure'],
   ): Promise<void> {
     try {
+      // The first thing typed after launch is a customer's name, which needs no history.
+      while (!warmIndexes({ customers: store.getState().shop.customers })) await pause();
       const shop = await readHistory(pause);
       // Otherwise the screens would build every index in the frame that shows the whole shop.
       while (!warmIndexes(shop)) await pause();
