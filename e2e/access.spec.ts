@@ -62,3 +62,16 @@ for (const tour of TOURS) {
     });
   }
 }
+
+test('the audit notices text that stayed small, and a button clipped below', async ({
+  app,
+  page,
+}) => {
+  expect(await layoutFaults(page, SMALLEST_TEXT)).toEqual([]);
+  expect(await layoutFaults(page, SMALLEST_TEXT * 1.5)).toContain('Text of only 12px: New booking');
+
+  await app.button('New booking').evaluate(({ parentElement }) => {
+    Object.assign(parentElement!.style, { height: '120px', overflow: 'hidden' });
+  });
+  expect(await layoutFaults(page, SMALLEST_TEXT)).toContain('Clipped above or below: New booking');
+});

@@ -9,6 +9,7 @@ import { tourMoney } from './tours/money';
 import { tourOffice } from './tours/office';
 import { tourPapers } from './tours/papers';
 import { tourSearch } from './tours/search';
+import { tourStorage } from './tours/storage';
 
 export type Stop = (name: string) => Promise<void>;
 
@@ -30,6 +31,7 @@ export const TOURS: Tour[] = [
   { name: 'the books', visit: tourBooks },
   { name: 'the office', visit: tourOffice },
   { name: 'papers', visit: tourPapers },
+  { name: 'recovery', visit: tourStorage },
 ];
 
 export async function takeTour(app: App, tour: Tour, shop: Shop, stop: Stop): Promise<void> {
