@@ -1,8 +1,10 @@
 import type { BookingValues } from '@/domain/editor/values';
+import { formatFigure } from '@/domain/measurements/format';
 import { withTyping } from '@/domain/measurements/itemTyping';
 import { saveSet } from '@/domain/measurements/saveSet';
 import type { Subject } from '@/domain/measurements/sets';
 import type { Typed } from '@/domain/measurements/sheet';
+import type { TakenFigures } from '@/domain/schema/records';
 
 import type { SmallShop } from './smallShop';
 
@@ -38,4 +40,9 @@ export function measured(
   const line = form.items[position]!;
   const typed = byKey(small, line.garmentTypeId, figures);
   return { ...form, sheets: withTyping(line, form, small.shop, typed) };
+}
+
+/** "Length 29 · Chest 40 · Neck 15½". */
+export function listFigures({ figures, unit }: TakenFigures): string {
+  return figures.map(({ label, value }) => `${label} ${formatFigure(value, unit)}`).join(' · ');
 }

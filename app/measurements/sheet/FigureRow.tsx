@@ -57,6 +57,7 @@ export function FigureRow({ row, sheet, sheetForm, autoFocus }: Props): ReactEle
           inputMode="decimal"
           enterKeyHint="next"
           submitBehavior="submit"
+          // A browser does not know `submitBehavior`.
           blurOnSubmit={false}
           {...SELECT_ON_FOCUS}
           onChangeText={onChange}

@@ -1,8 +1,7 @@
-import { measure, measured } from 'testing/measuring';
+import { listFigures, measure, measured } from 'testing/measuring';
 import { SmallShop, TODAY } from 'testing/smallShop';
 
 import { bookingsToUpdate, updateToLatest } from './activeBookings';
-import { listFigures } from './format';
 import { offerFor, withOfferTaken } from './itemOffers';
 import { withoutFigures } from './itemTyping';
 import { historyOf, type Subject } from './sets';

@@ -1,4 +1,4 @@
-import { measure, measured } from 'testing/measuring';
+import { listFigures, measure, measured } from 'testing/measuring';
 import { seededRandom } from 'testing/random';
 import { SmallShop } from 'testing/smallShop';
 
@@ -9,7 +9,6 @@ import {
   withFieldRetired,
   withSetAdopted,
 } from './fields';
-import { listFigures } from './format';
 import { changesBetween } from './history';
 import { namedAsToday } from './sets';
 import { garmentsMadeFor } from '../garments/made';

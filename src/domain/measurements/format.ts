@@ -24,8 +24,3 @@ export function formatLength(value: number, unit: LengthUnit): string {
 export function describeTaking({ takenOn, unit }: TakenFigures): string {
   return `Measured ${formatDay(takenOn)}, in ${UNIT_NAMES[unit]}`;
 }
-
-/** "Length 29 · Chest 40 · Neck 15½". The unit is in `describeTaking`. */
-export function listFigures({ figures, unit }: TakenFigures): string {
-  return figures.map(({ label, value }) => `${label} ${formatFigure(value, unit)}`).join(' · ');
-}
