@@ -77,15 +77,20 @@ export function createBookingEditorStore(
       fromOldBook || needsOldBook(values, bookingInEdit(values, first.shop), first.today),
   }));
   const asOpened = JSON.stringify(values);
+  let counted = { json: asOpened, shop: first.shop };
   let finished = false;
 
   function update(): void {
     if (finished) return;
     const current = form.getValues();
     const json = JSON.stringify(current);
+    const records = shop.getState().shop;
+    // The form also calls back for focus and errors, and more than once for a key.
+    if (json === counted.json && records === counted.shop) return;
+    counted = { json, shop: records };
     const hasChanges = resumed || json !== asOpened;
     const before = store.getState().estimate;
-    const estimate = estimateOf(current, shop.getState().shop);
+    const estimate = estimateOf(current, records);
     store.setState({ estimate, hasChanges });
     // Any line can take the total below the discount, and the message names both.
     if (estimate.discountProblem !== before.discountProblem) void form.trigger('discount');

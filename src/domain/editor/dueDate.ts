@@ -42,7 +42,7 @@ export function dueDateInWords(dueDate: string): string {
 }
 
 /** The day of booking that the form would save. */
-export function typedBookedDay({ bookedOn, today, saved }: Omit<Dates, 'dueDate'>): Day {
+function typedBookedDay({ bookedOn, today, saved }: Omit<Dates, 'dueDate'>): Day {
   if (isReadable(bookedOn)) return bookedOn;
   return saved ? dayOfInstant(saved.createdAt) : today;
 }

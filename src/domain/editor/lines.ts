@@ -41,11 +41,13 @@ function problemAt(field: LineProblem['field'], error: z.ZodError): LineProblem 
 type Counted = Pick<PricedLine, 'id' | 'quantity'>;
 
 /** `held` is how many pieces the saved price still covers. */
-function listPriced(line: Counted, offer: Offer, saved?: Offer & { held: number }): PricedLine {
-  if (saved && line.quantity <= saved.held)
-    return { ...line, name: saved.name, price: saved.price };
-  const priceWas = saved?.price === offer.price ? undefined : saved?.price;
-  return { ...line, name: offer.name, price: offer.price, priceWas };
+function listPriced(
+  { id, quantity }: Counted,
+  offer: Offer,
+  saved?: Offer & { held: number },
+): PricedLine {
+  const { name, price } = saved && quantity <= saved.held ? saved : offer;
+  return { id, quantity, name, price, priceWas: saved?.price === price ? undefined : saved?.price };
 }
 
 function agreedPriced(line: Counted, name: string, typedPrice: string): LineReading {
@@ -82,12 +84,13 @@ function chosenOffer(
   if (isOneOff(line)) return { name: line.work.trim(), price: 0 };
   const offer = findRecord(shop, 'stitchingPackages', line.packageId);
   if (!offer) return { field: 'packageId', problem: 'Choose a package' };
-  const problems = {
-    inactive: `${offer.name} is inactive. Choose another package`,
-    misfit: `${offer.name} is not for ${garment.name}. Choose another`,
-  };
   const obstacle = packageObstacle(offer, garment.id, saved);
-  return obstacle ? { field: 'packageId', problem: problems[obstacle] } : offer;
+  if (!obstacle) return offer;
+  const problem =
+    obstacle === 'inactive'
+      ? `${offer.name} is inactive. Choose another package`
+      : `${offer.name} is not for ${garment.name}. Choose another`;
+  return { field: 'packageId', problem };
 }
 
 export function readItem(line: ItemValues, shop: Shop, booking: Booking | undefined): LineReading {

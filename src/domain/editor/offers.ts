@@ -13,7 +13,7 @@ import { fold } from '../values/text';
 
 // Which of the shop's types, packages and services a line may take, and what choosing one does.
 
-export function fitsGarment(offer: StitchingPackage, garmentTypeId: string): boolean {
+function fitsGarment(offer: StitchingPackage, garmentTypeId: string): boolean {
   return !offer.oneOff && (offer.garmentTypeId ?? garmentTypeId) === garmentTypeId;
 }
 
