@@ -125,6 +125,14 @@ test('a changed payment in history is found while a booking is typed, and the ty
   await expect(app.field('Customer name or phone')).toHaveValue('Half typed');
 });
 
+test('the browser is asked to keep the storage', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => Reflect.set(window, 'wasAsked', true);
+  });
+  await app.restart();
+  expect(await page.evaluate('window.wasAsked')).toBe(true);
+});
+
 test('a wiped store is not taken for a first launch', async ({ app, page }) => {
   await relaunchAfter(page, (values) => values.clear());
   await app.sees('Your records are missing');

@@ -6,6 +6,7 @@ import { saveEntry } from '@/domain/money/entries';
 import { frozenFormat1Store } from 'testing/format1Store';
 import { generateShop } from 'testing/generateShop';
 import { androidStore, bytesOn, copyOfDisk, Run } from 'testing/phoneStores';
+import { imported } from 'testing/reimport';
 import { SmallShop, TODAY } from 'testing/smallShop';
 import { noProgress, TestDevice } from 'testing/testDevice';
 
@@ -49,6 +50,17 @@ test('the frozen version 1 store opens whole, with its draft', async () => {
     notes: 'Half typed',
     items: [{ fabric: 'Grey twill' }],
   });
+});
+
+test('the frozen version 2 store opens whole, with its draft', async () => {
+  const values = new Map<string, string>(
+    Object.entries(JSON.parse(readFileSync('fixtures/store-v2.json', 'utf8'))),
+  );
+  const { shop, draft } = await new TestDevice(memoryStore(values)).launch();
+  expect(shop.getState().shop).toEqual(
+    await imported(readFileSync('fixtures/backup-v2.json', 'utf8')),
+  );
+  expect(draft.getState().drafts).toMatchObject([{ values: { notes: 'Half typed' } }]);
 });
 
 test('in a large shop on Android every value can be read, and a save writes under 300 KB', async () => {

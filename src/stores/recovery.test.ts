@@ -95,6 +95,22 @@ test('a damaged page of the safety copy is mended at the next launch', async () 
   expect(await log.read()).toMatchObject([{ what: 'Mended a page of the safety copy' }]);
 });
 
+test('a page that is damaged as it is written stays out of the copy, and the next save mends it', async () => {
+  const phone = await Phone.holding(androidStore, SHOP);
+  const stores = await phone.launch();
+  const { values } = phone.disk;
+  const set = values.set.bind(values);
+  jest.spyOn(values, 'set').mockImplementationOnce((key) => set(key, 'Garbled'));
+  for (const position of [0, 200]) {
+    await stores.shop.apply(noteOn(position, 'Later'));
+    await settle();
+  }
+  expect([...keysWith(phone.disk, 'Garbled'), ...keysWith(phone.safetyDisk, 'Garbled')]).toEqual(
+    [],
+  );
+  expect(shopOf(await phone.launch())).toEqual(shopOf(stores));
+});
+
 test('a safety copy that keeps failing is reported, and still gives back an old page', async () => {
   const phone = await Phone.holding(androidStore, SHOP);
   const oldPage = pageOn(phone.disk, 'bookings');

@@ -1,6 +1,6 @@
 import { checkAgainst, checkRecord, type Checked } from './recordCheck';
 import { isInUse } from './usage';
-import { difference } from '../arrays/difference';
+import { changes } from '../arrays/changes';
 import { settingsSchema } from '../schema/records';
 import { refuseTooMany } from '../shop/collections';
 import { findRecord, RECORD_NOUNS } from '../shop/lookup';
@@ -19,7 +19,7 @@ export function applyChange(before: Shop, change: Change, context: ChangeContext
 
   if (changed.settings) refuseIfUnsound(checkAgainst(settingsSchema, after.settings));
   for (const collection of COLLECTIONS) {
-    const { removed, added } = difference<{ id: string }>(before[collection], after[collection]);
+    const { removed, added } = changes<{ id: string }>(before[collection], after[collection]);
     if (added.length > removed.length) refuseTooMany(collection, after[collection].length);
     const unchanged = new Set(removed);
     for (const record of added) {

@@ -60,13 +60,9 @@ async function withoutRoot(
   const own = keys.filter(collectionIn);
   const [copyText] = await readWhatCanBe(place.safetyStore, [ROOT_KEY]);
   const copyRoot = await unseal<Root>(place.digest, copyText);
-  if (
-    copyRoot &&
-    copyRoot.commit >= (receipt?.commit ?? highestCommit(own)) &&
-    copyRoot.version <= FORMAT
-  ) {
-    const isCurrent = receipt !== undefined && highestCommit(own) <= copyRoot.commit;
-    return { ...(await readListed(place, copyRoot)), isUncertain: !isCurrent };
+  const lastCommit = Math.max(receipt?.commit ?? 0, highestCommit(own));
+  if (copyRoot && copyRoot.commit >= lastCommit && copyRoot.version <= FORMAT) {
+    return { ...(await readListed(place, copyRoot)), isUncertain: !receipt };
   }
 
   const pageKeys = own.length > 0 ? own : copyKeys.filter(collectionIn);
