@@ -59,7 +59,7 @@ test('a booking is taken, paid, collected and found again after a restart', asyn
   );
 
   await restart();
-  await tap('Bookings', 'Collected', /^Booking 1,.* Asha Rao, Shirt × 2/);
+  await tap('Bookings', 'Collected', /^Booking 1, Asha Rao,.* Shirt × 2/);
   expect(screen.getByLabelText('Paid ₹800')).toBeOnTheScreen();
 });
 
