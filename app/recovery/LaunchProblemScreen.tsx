@@ -25,7 +25,7 @@ const EXPLANATIONS = {
   },
   wiped: {
     title: 'Your records are missing',
-    line: "The app has been used before, but its storage is now empty. A phone's own backup does not hold these records, so on a new or restored phone, import a file that you exported.",
+    line: 'The app has been used before, but its storage is now empty. A phone’s own backup does not hold these records, so on a new or restored phone, import a file that you exported.',
   },
   newer: {
     title: 'These records need a newer app',

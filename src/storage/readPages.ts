@@ -16,7 +16,7 @@ export interface PageReading {
   isFromCopy?: boolean;
 }
 
-export async function openPage(
+async function openPage(
   digest: Digest,
   key: string,
   text: string | undefined,

@@ -2,8 +2,8 @@ import { checkAgainst, checkRecord, type Checked } from './recordCheck';
 import { isInUse } from './usage';
 import { changes } from '../arrays/changes';
 import { settingsSchema } from '../schema/records';
-import { refuseTooMany } from '../shop/collections';
-import { findRecord, RECORD_NOUNS } from '../shop/lookup';
+import { COLLECTION_RULES, refuseTooMany } from '../shop/collections';
+import { findRecord } from '../shop/lookup';
 import { Refusal } from '../shop/refusal';
 import { COLLECTIONS, type Change, type ChangeContext, type Shop } from '../shop/shop';
 
@@ -27,7 +27,9 @@ export function applyChange(before: Shop, change: Change, context: ChangeContext
     }
     for (const { id } of removed) {
       if (!findRecord(after, collection, id) && isInUse(after, collection, id)) {
-        throw new Refusal(`This ${RECORD_NOUNS[collection]} is in use, so it cannot be deleted`);
+        throw new Refusal(
+          `This ${COLLECTION_RULES[collection].noun} is in use, so it cannot be deleted`,
+        );
       }
     }
   }

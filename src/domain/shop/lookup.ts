@@ -17,8 +17,6 @@ export const ID_INDEXES = forEachCollection(idIndex) as unknown as {
   [Name in Collection]: IdIndex<RecordOf[Name]>;
 };
 
-export const RECORD_NOUNS = forEachCollection((name) => COLLECTION_RULES[name].noun);
-
 export function findRecord<Name extends Collection>(
   shop: Collections,
   collection: Name,
@@ -34,6 +32,6 @@ export function requireRecord<Name extends Collection>(
   id: string,
 ): RecordOf[Name] {
   const record = findRecord(shop, collection, id);
-  if (!record) throw new Refusal(`That ${RECORD_NOUNS[collection]} has been deleted`);
+  if (!record) throw new Refusal(`That ${COLLECTION_RULES[collection].noun} has been deleted`);
   return record;
 }
