@@ -5,6 +5,7 @@ import { bookingsToUpdate, updateToLatest } from './activeBookings';
 import { offerFor, withOfferTaken } from './itemOffers';
 import { withoutFigures } from './itemTyping';
 import { historyOf, type Subject } from './sets';
+import { saveCustomer } from '../customers/form';
 import { bookingValuesSchema, repeatedLines, type BookingValues } from '../editor/values';
 import type { Booking } from '../schema/records';
 import { deleteRecord } from '../shop/deletion';
@@ -184,6 +185,43 @@ describe('one person’s figures stay theirs', () => {
       undefined,
     ]);
     expect(small.shop.measurementSets).toEqual([]);
+  });
+});
+
+describe('the customer’s own name in For whom', () => {
+  const forAsha = () => ({ items: [small.item({ wearer: ' asha  RAO' })] });
+
+  test('is the customer, on a booking and on their page', () => {
+    measure(small, { Chest: '40', Neck: '15' });
+    const booking = book({ Chest: '41' }, forAsha());
+    expect([booking.items[0]!.wearer, ...onItems(booking)]).toEqual([
+      undefined,
+      'Chest 41 · Neck 15',
+    ]);
+    measure(small, { Chest: '42' }, { wearer: 'Asha Rao' });
+    expect(history()).toHaveLength(3);
+    expect(history()[0]).toBe(`${TODAY} Chest 42 · Neck 15`);
+  });
+
+  test('is a new customer too, and keeps what was typed before it', () => {
+    const newCustomer = { name: 'Ravi', phone: '9111122222', altPhone: '' };
+    const form = small.form({ customerId: '', addingCustomer: true, newCustomer });
+    const named = withItem(measured(small, form, { Chest: '40' }), { wearer: 'Ravi' });
+    expect(onItems(small.save(named))).toEqual(['Chest 40']);
+    expect(history({ customerId: form.newCustomerId })).toHaveLength(1);
+  });
+
+  test('merges nobody when the customer is renamed to a wearer', () => {
+    measure(small, { Chest: '40' });
+    const rohan = () => ({ items: [small.item({ wearer: 'Rohan' })] });
+    const unmeasured = small.book(rohan());
+    small.apply(saveCustomer({ id: small.asha, name: 'Rohan', phone: '9000054321' }));
+    expect(small.save(small.reopen(unmeasured.id)).items).toEqual(unmeasured.items);
+
+    small.apply(saveCustomer({ id: small.asha, name: 'Asha Rao', phone: '9000054321' }));
+    measure(small, { Chest: '26' }, { wearer: 'Rohan' });
+    small.apply(saveCustomer({ id: small.asha, name: 'Rohan', phone: '9000054321' }));
+    expect(onItems(small.book(rohan()))).toEqual(['Chest 26']);
   });
 });
 

@@ -99,7 +99,7 @@ export function freezeMeasurements(
     const beingSaved = { ...figures, id: item.id, booking };
     const frozen = freezeItem(beingSaved, { ...shop, measurementSets: sets }, context);
     sets = frozen.sets;
-    return { ...item, measurements: frozen.measurements };
+    return { ...item, wearer: figures.subject.wearer, measurements: frozen.measurements };
   });
   return {
     booking: { ...booking, items },

@@ -1,7 +1,15 @@
 import { describeTaking, UNIT_NAMES } from './format';
-import { forNewWork, haveSameFigures, isSameSubject, latestSet, type Subject } from './sets';
+import {
+  forNewWork,
+  haveSameFigures,
+  isSameSubject,
+  latestSet,
+  wearerMeant,
+  type Subject,
+} from './sets';
 import { layOutSheet, readSheet, shopUnit, type Sheet, type SheetReading } from './sheet';
 import {
+  customerOn,
   sharedSheet,
   sheetsFitting,
   type MeasuredForm,
@@ -49,14 +57,19 @@ function savedLine(line: MeasuredLine, form: MeasuredForm, shop: Shop): SavedLin
 
 export function figuresOfLine(line: MeasuredLine, form: MeasuredForm, shop: Shop): ItemFigures {
   const { garmentTypeId, wearer } = line;
-  const customerId = findRecord(shop, 'customers', form.customerId)?.id ?? form.newCustomerId;
-  const subject = { customerId, garmentTypeId, wearer };
+  const customer = customerOn(form, shop);
+  const before = savedLine(line, form, shop);
+  const savedFor = (whom: Subject): BookingItem | undefined =>
+    before && isSameSubject(subjectOf(before.booking, before.item), whom) ? before.item : undefined;
+
+  // A saved item keeps its wearer, even if the customer has since been given the same name.
+  const named = { customerId: customer.id, garmentTypeId, wearer };
+  const subject = savedFor(named)
+    ? named
+    : { ...named, wearer: wearerMeant(shop, customer, wearer) };
+  const saved = savedFor(subject);
   const type = findRecord(shop, 'garmentTypes', garmentTypeId);
   const latest = forNewWork(latestSet(shop, subject), type);
-
-  const before = savedLine(line, form, shop);
-  const isForTheSame = before && isSameSubject(subjectOf(before.booking, before.item), subject);
-  const saved = isForTheSame ? before.item : undefined;
 
   const fitting = sheetsFitting(line, form, shop);
   const typedSheet =

@@ -1,7 +1,8 @@
 import { figuresOfLine } from './itemFigures';
-import { wearersOf } from './sets';
+import { wearerMeant, wearersOf } from './sets';
 import { blanksFor, type Typed } from './sheet';
 import {
+  customerOn,
   sheetsFitting,
   type MeasuredForm,
   type MeasuredLine,
@@ -60,10 +61,8 @@ export function withoutFigures(line: MeasuredLine, form: MeasuredForm, shop: Sho
 }
 
 /** The customer's family, and anyone named on this booking. */
-export function wearersOnOffer({ customerId, items }: MeasuredForm, shop: Shop): string[] {
-  return wearersOf(
-    shop,
-    customerId,
-    items.map(({ wearer }) => wearer ?? ''),
-  );
+export function wearersOnOffer(form: MeasuredForm, shop: Shop): string[] {
+  const customer = customerOn(form, shop);
+  const named = form.items.map(({ wearer }) => wearerMeant(shop, customer, wearer) ?? '');
+  return wearersOf(shop, customer.id, named);
 }

@@ -1,21 +1,28 @@
-import { forNewWork, historyOf, latestSet, nextSequence, type Subject } from './sets';
+import { forNewWork, historyOf, latestSet, nextSequence, wearerMeant, type Subject } from './sets';
 import { layOutSheet, readSheet, shopUnit, type Sheet } from './sheet';
 import { typedIn, type SheetValues } from './sheetForm';
 import { withRecord } from '../arrays/edit';
 import type { MeasurementSet } from '../schema/records';
-import { findRecord } from '../shop/lookup';
+import { findRecord, requireRecord } from '../shop/lookup';
 import { Refusal } from '../shop/refusal';
 import type { Change, Shop } from '../shop/shop';
 
 /** A set with no booking: a saved one being corrected, or else a new one that starts from the last. */
 export type SetInHand = Pick<MeasurementSet, 'id' | 'customerId' | 'garmentTypeId'>;
 
-export function sheetOfSet(
-  { id, customerId, garmentTypeId }: SetInHand,
-  wearer: string,
+function subjectNamed(
+  { customerId, garmentTypeId }: SetInHand,
+  typed: string,
   shop: Shop,
-): Sheet {
-  const subject: Subject = { customerId, garmentTypeId, wearer };
+): Subject {
+  const customer = requireRecord(shop, 'customers', customerId);
+  const wearer = wearerMeant(shop, customer, typed.trim() || undefined);
+  return { customerId, garmentTypeId, wearer };
+}
+
+export function sheetOfSet(inHand: SetInHand, wearer: string, shop: Shop): Sheet {
+  const { id, garmentTypeId } = inHand;
+  const subject = subjectNamed(inHand, wearer, shop);
   const type = findRecord(shop, 'garmentTypes', garmentTypeId);
   const saved = findRecord(shop, 'measurementSets', id);
   if (saved) {
@@ -40,7 +47,7 @@ export function saveSet(inHand: SetInHand, values: SheetValues): Change {
     return {
       measurementSets: withRecord(shop.measurementSets, {
         ...(saved ?? { id, customerId, garmentTypeId, sequence: nextSequence(shop, customerId) }),
-        wearer: values.wearer.trim() || undefined,
+        wearer: subjectNamed(inHand, values.wearer, shop).wearer,
         takenOn: values.takenOn,
         unit: sheet.unit,
         figures,

@@ -14,6 +14,21 @@ export function isSameWearer(one = '', other = ''): boolean {
   return fold(one) === fold(other);
 }
 
+/**
+ * The wearer that a typed name stands for: none where it is the customer's own. Only the whole name
+ * counts, since "Priya's mother" orders for Priya. Figures already filed under it stay apart.
+ */
+export function wearerMeant(
+  shop: Shop,
+  customer: { id: string; name: string },
+  typed: string | undefined,
+): string | undefined {
+  const isCustomer =
+    isSameWearer(typed, customer.name) &&
+    !wearersOf(shop, customer.id).some((wearer) => isSameWearer(wearer, typed));
+  return isCustomer ? undefined : typed;
+}
+
 export function isSameSubject(one: Subject, other: Subject): boolean {
   return (
     one.customerId === other.customerId &&

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { isSameWearer } from './sets';
+import { isSameWearer, wearerMeant } from './sets';
 import { customersSharingPhone } from '../customers/search';
 import { LENGTH_UNITS } from '../schema/records';
 import { findRecord } from '../shop/lookup';
@@ -59,6 +59,12 @@ export function measuredPart(form: MeasuredForm): MeasuredForm {
   };
 }
 
+/** The chosen customer, or the new one as typed so far. */
+export function customerOn(form: MeasuredForm, shop: Shop): { id: string; name: string } {
+  const chosen = findRecord(shop, 'customers', form.customerId);
+  return chosen ?? { id: form.newCustomerId, name: form.newCustomer.name };
+}
+
 /** Someone who was measured as a new customer may turn out to be in the book already. */
 function isForCustomer(sheet: TypedSheet, customerId: string, shop: Shop): boolean {
   const chosen = findRecord(shop, 'customers', customerId);
@@ -72,10 +78,12 @@ function isForCustomer(sheet: TypedSheet, customerId: string, shop: Shop): boole
 
 /** The sheets typed for this line's person and garment, on any item. */
 export function sheetsFitting(line: MeasuredLine, form: MeasuredForm, shop: Shop): TypedSheet[] {
+  const customer = customerOn(form, shop);
+  const wearer = wearerMeant(shop, customer, line.wearer);
   return form.sheets.filter(
     (sheet) =>
       sheet.garmentTypeId === line.garmentTypeId &&
-      isSameWearer(sheet.wearer, line.wearer) &&
+      isSameWearer(wearerMeant(shop, customer, sheet.wearer), wearer) &&
       isForCustomer(sheet, form.customerId, shop),
   );
 }

@@ -49,7 +49,11 @@ export function ItemMeasurements({ id, position }: ItemPlace): ReactElement | nu
   return (
     <Column ref={frameRef} collapsable={false} gap="close">
       {wearers.length > 0 && <Label>For whom</Label>}
-      <WearerChips wearers={wearers} chosen={wearer.value} onChoose={wearer.onChange} />
+      <WearerChips
+        wearers={wearers}
+        chosen={figures.subject.wearer ?? ''}
+        onChoose={wearer.onChange}
+      />
       {shown && (
         <Inset>
           <Row spread>
