@@ -87,6 +87,7 @@ export function CancelDialog({ booking, onDone, onClose }: Props): ReactElement 
   return (
     <Dialog
       title={TITLE}
+      savesAtOneTap
       onDismiss={onClose}
       actions={<Button kind="bare" title="Not now" onPress={onClose} />}
     >

@@ -55,6 +55,7 @@ function Question({ asked }: { asked: Booking }): ReactElement | null {
   return (
     <Dialog
       title={booking.status === 'Cancelled' ? 'Undo the cancelling?' : 'Undo the hand-over?'}
+      savesAtOneTap
       onDismiss={close}
       actions={
         <>

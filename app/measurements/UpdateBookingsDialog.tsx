@@ -27,6 +27,7 @@ export function UpdateBookingsDialog({ subject, onClose }: Props): ReactElement 
   return (
     <Dialog
       title="Update the active bookings?"
+      savesAtOneTap
       onDismiss={onClose}
       actions={
         <ButtonRow>

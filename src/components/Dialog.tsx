@@ -8,6 +8,7 @@ import { corner, size, space } from '@/theme/measures';
 import { useIsShort } from './KeyboardSpace';
 import { useScene } from './scene';
 import { Scroller } from './Scroller';
+import { shieldUntilPause } from './TapShield';
 import { Heading } from './Text';
 import { AnsweredContext, HeldAnswers, HeldFields, useIsWriting } from './Writing';
 
@@ -33,15 +34,26 @@ interface Props {
   onDismiss?: () => void;
   /** Pinned under the scrolling content. */
   actions?: ReactNode;
+  /** Several of its buttons save at one tap, so none can be moved from under the tap that opened it. */
+  savesAtOneTap?: boolean;
   children: ReactNode;
 }
 
 /** Open for as long as it is mounted. While its change is being written it takes no other answer. */
-export function Dialog({ title, onDismiss, actions, children }: Props): ReactElement {
+export function Dialog({
+  title,
+  onDismiss,
+  actions,
+  savesAtOneTap,
+  children,
+}: Props): ReactElement {
   const writing = useIsWriting();
   const isShort = useIsShort();
   const width = Math.min(size.dialog, useWindowDimensions().width - 2 * space.between);
   useScene(title);
+  useLayoutEffect(() => {
+    if (savesAtOneTap) shieldUntilPause();
+  }, [savesAtOneTap]);
   // A layout effect, because it is also undone when the dialog's screen is frozen under another.
   useLayoutEffect(() => {
     // Otherwise the keys would go on typing into a field behind the dialog.

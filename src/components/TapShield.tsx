@@ -5,6 +5,8 @@ import { create } from 'zustand';
 import { size } from '@/theme/measures';
 
 const SHIELD_MS = 450;
+/** Longer than the gap between the taps of someone who is tapping on and on. */
+const PAUSE_MS = 700;
 /** What arrives later than this was not brought by the tap. */
 const CAUSED_WITHIN_MS = 1_000;
 
@@ -22,7 +24,7 @@ interface Point {
 let lastTap: Point | undefined;
 let shieldableUntil = 0;
 
-const useShield = create<{ at?: Point }>(() => ({}));
+const useShield = create<{ at?: Point; untilPause?: boolean }>(() => ({}));
 
 export function noteTap(event: GestureResponderEvent | undefined, repeatable = false): void {
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
@@ -38,7 +40,7 @@ export function placeOfLastTap(): Point | undefined {
 function shieldLastTap(): void {
   if (Date.now() > shieldableUntil) return;
   shieldableUntil = 0;
-  useShield.setState({ at: lastTap });
+  useShield.setState({ at: lastTap, untilPause: false });
 }
 
 /** Raises the shield as a screen or dialog comes and goes, and whenever `cause` changes. */
@@ -49,23 +51,36 @@ export function useShieldOnChange(cause?: unknown): void {
   }, [cause]);
 }
 
+/** Keeps the shield that has just risen up until the taps on it pause. */
+export function shieldUntilPause(): void {
+  useShield.setState({ untilPause: true });
+}
+
 /**
  * Covers the fingertip's spot for a moment. A save or a new screen can arrive between the two halves
  * of a double tap, and the second half would press whatever now lies under the finger.
  */
 export function TapShield(): ReactElement | null {
-  const { at } = useShield();
+  const { at, untilPause } = useShield();
   useEffect(() => {
     if (!at) return undefined;
-    const timer = setTimeout(() => useShield.setState({ at: undefined }), SHIELD_MS);
+    const lower = (): void => useShield.setState({ at: undefined });
+    const timer = setTimeout(lower, untilPause ? PAUSE_MS : SHIELD_MS);
     return () => clearTimeout(timer);
-  }, [at]);
+  }, [at, untilPause]);
 
   if (!at) return null;
   const place = { left: at.x - size.target / 2, top: at.y - size.target / 2 };
   return (
     <View style={styles.layer}>
-      <View style={[styles.shield, place]} onStartShouldSetResponder={() => true} {...KEEP_FOCUS} />
+      <View
+        style={[styles.shield, place]}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={() => {
+          if (untilPause) useShield.setState({ at: { ...at } });
+        }}
+        {...KEEP_FOCUS}
+      />
     </View>
   );
 }

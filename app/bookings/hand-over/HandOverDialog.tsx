@@ -73,6 +73,7 @@ export function HandOverDialog({ id, onClose }: Props): ReactElement | null {
   return (
     <Dialog
       title="Hand over"
+      savesAtOneTap
       onDismiss={onClose}
       actions={<Button kind="bare" title="Not now" onPress={onClose} />}
     >
