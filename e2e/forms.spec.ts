@@ -42,6 +42,17 @@ test.describe('while a change is being written', () => {
     await app.sees('Paid ₹400');
   });
 
+  test("the shop's details take no typing that the save would wipe", async ({ app, page }) => {
+    await app.tap('Settings');
+    await app.type({ 'Shop name': 'Star' });
+    await app.slowNextSave();
+    await app.tap('Save settings');
+    await app.sees('Saving…');
+    await page.keyboard.type(' Tailors');
+    expect(await page.getByLabel('Shop name').inputValue()).toBe('Star');
+    await app.sees('Settings saved');
+  });
+
   test('a status cannot be moved on twice', async ({ app }) => {
     await app.tap('Bookings', /^Booking 1,/);
     await app.slowNextSave();
