@@ -172,6 +172,12 @@ test('after the first, an order from the old book takes at most 8 taps', async (
   await app.tap('Save and add another');
   await expect(app.field('Customer name or phone')).toBeFocused();
   await expect(app.field('Old bill number')).toHaveValue('');
+  await expect(app.text('Old order of 20 Feb 2027')).toBeInViewport({ ratio: 1 });
+  await app.type({ 'Old bill number': 'a 417' });
+  await app.sees('Booking 1 already has this number. You can still save.');
+  await app.type({ 'Old bill number': '417' });
+  await expect(app.text(/already has this number/)).toHaveCount(0);
+  await app.field('Customer name or phone').focus();
 
   app.taps = 0;
   await app.type({ 'Customer name or phone': 'asha' });

@@ -10,11 +10,11 @@ import { useScrolling } from '@/components/Scroller';
 import { Caption } from '@/components/Text';
 import { STATUS_LABELS } from '@/domain/bookings/status';
 import { bookedOnWarning } from '@/domain/editor/dueDate';
-import { advanceOf } from '@/domain/editor/oldBook';
+import { advanceOf, bookingWithOldBill } from '@/domain/editor/oldBook';
 import { STAGES } from '@/domain/editor/values';
-import { useMoney } from '@/hooks/useStores';
+import { useIsWhole, useMoney } from '@/hooks/useStores';
 
-import { useDates, useEditor, useEditorState } from './editorContext';
+import { useDates, useEditor, useEditorState, useShopPart } from './editorContext';
 
 const STAGE_OPTIONS = STAGES.map((value) => ({ value, title: STATUS_LABELS[value] }));
 
@@ -30,6 +30,21 @@ function UnderBookedOn(): ReactElement {
         <Caption>{`The advance of ${money(advance.amount)} moves with this day.`}</Caption>
       )}
     </>
+  );
+}
+
+function UnderOldBill({ typed }: { typed: string }): ReactElement {
+  const { bookingId } = useEditor();
+  const isWhole = useIsWhole();
+  const number = useShopPart((shop) =>
+    isWhole && typed !== '' ? bookingWithOldBill(shop, typed, bookingId)?.number : undefined,
+  );
+  return (
+    <Warning
+      message={
+        number !== undefined && `Booking ${number} already has this number. You can still save.`
+      }
+    />
   );
 }
 
@@ -54,7 +69,12 @@ export const OldBookCard = memo(function OldBookCard(): ReactElement | null {
         label="Booked on"
         below={() => <UnderBookedOn />}
       />
-      <TextField control={control} name="oldBillNumber" label="Old bill number" />
+      <TextField
+        control={control}
+        name="oldBillNumber"
+        label="Old bill number"
+        below={(typed) => <UnderOldBill typed={typed} />}
+      />
       {isNew && (
         <ChipField control={control} name="stage" label="Stage reached" options={STAGE_OPTIONS} />
       )}

@@ -4,11 +4,19 @@ import { Figure } from '@/components/Figure';
 import { useIsShort } from '@/components/KeyboardSpace';
 import { Row } from '@/components/layout';
 import { Warning } from '@/components/Notice';
+import { backDatedTo } from '@/domain/editor/dueDate';
 import { STANDING_LABELS } from '@/domain/money/bill';
+import { formatDay } from '@/domain/values/dates';
 import { useMoney } from '@/hooks/useStores';
 
 import { standingTone } from '../StandingFigure';
-import { useEditorState } from './editorContext';
+import { useDates, useEditorState } from './editorContext';
+
+/** Booked on carries over to the next form, far below the fold, and the next customer may be today's. */
+function BackDated(): ReactElement {
+  const day = backDatedTo(useDates());
+  return <Warning message={day && `Old order of ${formatDay(day)}`} />;
+}
 
 /** On a short screen it shares one row with Save, so it is smaller and leaves the discount out. */
 export function Totals(): ReactElement {
@@ -44,6 +52,7 @@ export function Totals(): ReactElement {
       <Warning
         message={incomplete && (isShort ? 'Incomplete' : 'Incomplete: not all is counted yet')}
       />
+      <BackDated />
       <Warning message={allGiven && 'Every piece has been given, so saving marks it Collected.'} />
     </>
   );

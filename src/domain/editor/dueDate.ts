@@ -47,6 +47,11 @@ function typedBookedDay({ bookedOn, today, saved }: Omit<Dates, 'dueDate'>): Day
   return saved ? dayOfInstant(saved.createdAt) : today;
 }
 
+/** The earlier day on which a new booking, and its advance, will be entered. */
+export function backDatedTo({ bookedOn, today, saved }: Dates): Day | undefined {
+  return !saved && isReadable(bookedOn) && bookedOn < today ? bookedOn : undefined;
+}
+
 export function dueDateProblem(dates: Dates): string | undefined {
   const { dueDate, bookedOn, today, saved } = dates;
   const booked = typedBookedDay(dates);

@@ -1,5 +1,6 @@
 import { bookingValues, type BookingValues, type FormContext } from './values';
 import { bookedDayOf } from '../bookings/bookedOn';
+import { oldBillKey, REGISTER } from '../garments/registerIndex';
 import { paymentEntry, withEntry } from '../money/entries';
 import type { Booking, Payment } from '../schema/records';
 import type { ChangeContext, Shop } from '../shop/shop';
@@ -19,6 +20,15 @@ export function needsOldBook(
 /** The form for the next page of the old book. A book is in order of date, so the day carries over. */
 export function nextOldOrder({ bookedOn }: BookingValues, context: FormContext): BookingValues {
   return { ...bookingValues(context), bookedOn };
+}
+
+/** Another booking that has this old bill number: most often, the same page entered twice. */
+export function bookingWithOldBill(shop: Shop, typed: string, ownId: string): Booking | undefined {
+  const key = oldBillKey(typed);
+  return [...(REGISTER.of(shop.bookings).byOldBill.get(key) ?? [])].find(
+    // The index also lists "B-104" under 104.
+    ({ id, oldBillNumber = '' }) => id !== ownId && oldBillKey(oldBillNumber) === key,
+  );
 }
 
 /** The payment that was entered with the booking and still has its day. */
