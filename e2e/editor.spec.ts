@@ -306,3 +306,9 @@ test("a customer's notes show once they are chosen", async ({ app }) => {
   await app.tap(/^Ravi Patil/);
   await app.sees('Chest 40, waist 34');
 });
+
+test('the garment Other and the method Other have different names', async ({ app }) => {
+  await app.tap('New booking', 'Payment method: Other');
+  await expect(app.button('Payment method: Other')).toHaveAttribute('aria-pressed', 'true');
+  await expect(app.button('Other')).toHaveAttribute('aria-pressed', 'false');
+});

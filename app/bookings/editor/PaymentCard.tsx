@@ -68,6 +68,7 @@ export const PaymentCard = memo(function PaymentCard(): ReactElement {
           <SumFields
             control={control}
             label="Amount received at shop"
+            otherLabel="Payment method: Other"
             below={(typed) => typed !== '' && <ExcessNotice />}
           />
           <TextField control={control} name="paymentNote" label="Payment note" />

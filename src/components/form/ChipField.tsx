@@ -10,7 +10,8 @@ import { FieldFrame } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
 
 interface Props<Values extends FieldValues> extends FieldProps<Values> {
-  options: readonly Option<string>[];
+  /** A `label` is spoken in place of the title. */
+  options: readonly (Option<string> & { label?: string })[];
   onChoose?: (value: string) => void;
   /** Follows the options: a chip that adds one. */
   children?: ReactNode;
@@ -31,6 +32,7 @@ export function ChipField<Values extends FieldValues>(props: Props<Values>): Rea
           <Chip
             key={option.value}
             title={option.title}
+            label={option.label}
             selected={option.value === value}
             onPress={() => {
               onChange(option.value);
