@@ -47,6 +47,8 @@ export const PaymentCard = memo(function PaymentCard(): ReactElement {
   const oldBookOpen = useEditorState((state) => state.oldBookOpen);
   const [hadDiscount] = useState(() => form.getValues('discount') !== '');
   const [addingDiscount, setAddingDiscount] = useState(false);
+  // A draft from before the booking was cancelled may hold a payment, which must stay in reach.
+  const [hadPayment] = useState(() => form.getValues(['amount', 'paymentNote']).some(Boolean));
   const discountOpen = hadDiscount || addingDiscount;
 
   return (
@@ -61,7 +63,7 @@ export const PaymentCard = memo(function PaymentCard(): ReactElement {
           autoFocus={addingDiscount}
         />
       )}
-      {saved && !takesPayments(saved) ? (
+      {saved && !takesPayments(saved) && !hadPayment ? (
         <Caption>A cancelled booking takes no new payments.</Caption>
       ) : (
         <>

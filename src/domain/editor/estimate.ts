@@ -5,6 +5,7 @@ import { withoutRecord } from '../arrays/edit';
 import { isActive } from '../bookings/status';
 import { billFrom, figuresFrom, type Figures } from '../money/bill';
 import { discountProblem } from '../money/discount';
+import { takesPayments } from '../money/entries';
 import type { Shop } from '../shop/shop';
 
 export interface Estimate extends Figures {
@@ -24,7 +25,8 @@ export function estimateOf(values: BookingValues, shop: Shop): Estimate {
   for (const line of values.items) lines.items[line.id] = readItem(line, shop, saved);
   for (const line of values.services) lines.services[line.id] = readService(line, shop, saved);
 
-  const advance = typedAdvance.safeParse(values.amount).data;
+  const isPayable = !saved || takesPayments(saved);
+  const advance = isPayable ? typedAdvance.safeParse(values.amount).data : 0;
   const dealings = {
     status: saved?.status ?? 'Booked',
     payments: [...withoutRecord(saved?.payments ?? [], values.paymentId), { amount: advance ?? 0 }],

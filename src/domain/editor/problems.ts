@@ -15,7 +15,9 @@ import type { LineReading } from './lines';
 import { isOneOff } from './oneOff';
 import { bookingInEdit, type BookingValues } from './values';
 import { figuresProblem } from '../measurements/itemFigures';
+import { takesPayments } from '../money/entries';
 import { LIMITS } from '../schema/limits';
+import type { Booking } from '../schema/records';
 import { findRecord } from '../shop/lookup';
 import type { Shop } from '../shop/shop';
 import type { Day } from '../values/dates';
@@ -53,13 +55,18 @@ function customerProblems(values: BookingValues, shop: Shop): FormProblem[] {
   );
 }
 
+function paymentObstacle(saved: Booking): string | undefined {
+  if (!takesPayments(saved)) return 'A cancelled booking takes no new payments. Clear this amount';
+  if (saved.payments.length < LIMITS.payments) return undefined;
+  return `A booking can have at most ${LIMITS.payments} payments`;
+}
+
 /** Everything that stops the form from being saved, from the top of the screen down. */
 export function bookingProblems(values: BookingValues, shop: Shop, today: Day): FormProblem[] {
   const saved = bookingInEdit(values, shop);
   const { lines, discountProblem } = estimateOf(values, shop);
   const dates = { ...values, today, saved };
   const paying = typedAdvance.safeParse(values.amount).data;
-  const paymentsFull = saved !== undefined && saved.payments.length >= LIMITS.payments;
 
   return [
     ...customerProblems(values, shop),
@@ -76,10 +83,7 @@ export function bookingProblems(values: BookingValues, shop: Shop, today: Day): 
     ...fieldProblems(completionSchema, values),
     ...problemIf(discountProblem, 'discount'),
     ...fieldProblems(paymentPartSchema, values),
-    ...problemIf(
-      Boolean(paying) && paymentsFull && `A booking can have at most ${LIMITS.payments} payments`,
-      'amount',
-    ),
+    ...problemIf(Boolean(paying) && saved && paymentObstacle(saved), 'amount'),
     ...problemIf(
       paying === 0 &&
         values.paymentNote.trim() !== '' &&
