@@ -145,6 +145,17 @@ test('a family of four is measured on one booking, and each keeps their own', as
   await app.sees('Booking 3', 'Rohan', 'Chest 26');
 });
 
+test('a correction is offered to the other item that has the same figures', async ({ app }) => {
+  await startBooking(app, 'Asha');
+  await app.tap('Shirt', 'Duplicate', 'Save booking', 'Edit', /^Item 1/, 'Measurements…');
+  await app.type({ Chest: '41' });
+  await app.tap('Done');
+  await app.sees('The new figures of item 1 are not on this item.');
+  await app.tap(/^Item 2/, 'Use them for this item', 'Save booking');
+  await app.offers('Job ticket');
+  await expect(app.text('Chest 41')).toHaveCount(2);
+});
+
 test('moving a booking leaves the figures behind until the user says otherwise', async ({
   app,
 }) => {

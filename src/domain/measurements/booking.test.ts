@@ -231,6 +231,21 @@ describe('correcting a booking', () => {
     expect(history()).toEqual([`${TODAY} Chest 40`]);
   });
 
+  test.each([0, 1])('offers a correction of item %i to the other that shared it', (position) => {
+    const items = [small.item(), small.item(), small.item({ wearer: 'Rohan' })];
+    const { id } = book({ Chest: '30', Neck: '15' }, { items });
+    const form = measured(small, small.reopen(id), { Chest: '40' }, position);
+    const other = form.items[1 - position]!;
+    expect(offerFor(other, form, small.shop)?.message).toBe(
+      `The new figures of item ${position + 1} are not on this item.`,
+    );
+    expect(offerFor(form.items[2]!, form, small.shop)).toBeUndefined();
+
+    const both = small.save({ ...form, sheets: withOfferTaken(other, form, small.shop) });
+    expect(onItems(both)).toEqual(['Chest 40 · Neck 15', 'Chest 40 · Neck 15', undefined]);
+    expect(history()).toEqual([`${TODAY} Chest 40 · Neck 15`]);
+  });
+
   test('whose figures were brought in makes a new latest set', () => {
     measure(small, { Chest: '40' });
     correct(small.book(), { Chest: '41' });

@@ -1,7 +1,7 @@
 import { formatFigure } from './format';
 import { figuresOfLine, type ItemFigures } from './itemFigures';
 import { withSheet, type SheetContents } from './itemTyping';
-import { forNewWork, haveSameFigures } from './sets';
+import { forNewWork, haveSameFigures, isSameSubject } from './sets';
 import { blanksFor, type Typed } from './sheet';
 import type { MeasuredForm, MeasuredLine, TypedSheet } from './typedSheets';
 import type { TakenFigures } from '../schema/records';
@@ -90,6 +90,31 @@ function savedEarlier(
   };
 }
 
+/** Another item was saved with the same person's same figures, and they are being corrected. */
+function correctedBeside(
+  { saved, subject, sheet }: ItemFigures,
+  form: MeasuredForm,
+  shop: Shop,
+): FiguresOffer | undefined {
+  if (!saved || form.sheets.length === 0) return undefined;
+  for (const [position, line] of form.items.entries()) {
+    if (!form.sheets.some(({ itemId }) => itemId === line.id)) continue;
+    const other = figuresOfLine(line, form, shop);
+    const wasAlike =
+      other.saved &&
+      isSameSubject(other.subject, subject) &&
+      haveSameFigures(other.saved.measurements, saved.measurements);
+    const now = { takenOn: '', unit: other.sheet.unit, figures: other.reading.figures };
+    if (!wasAlike || now.figures.length === 0 || haveSameFigures(now, saved.measurements)) continue;
+    return {
+      message: `The new figures of item ${position + 1} are not on this item.`,
+      action: USE_HERE,
+      contents: { unit: now.unit, typed: { ...blanksFor(sheet), ...asTyped(now) } },
+    };
+  }
+  return undefined;
+}
+
 function newerSet(
   { saved, latest, subject, sheet }: ItemFigures,
   shop: Shop,
@@ -125,6 +150,7 @@ export function offerFor(
   if (figures.typedSheet?.itemId === line.id) return leftOut(figures);
   const offer =
     typedEarlier(line, form, shop) ??
+    correctedBeside(figures, form, shop) ??
     (figures.saved ? newerSet(figures, shop) : savedEarlier(line, figures, shop));
   return offer && Object.values(offer.contents?.typed ?? {}).some(Boolean) ? offer : undefined;
 }
