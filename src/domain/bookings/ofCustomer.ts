@@ -1,3 +1,4 @@
+import { bookedDayOf } from './bookedOn';
 import { positionIn } from '../arrays/sorted';
 import { liveIndex } from '../indexes/liveIndex';
 import type { Booking } from '../schema/records';
@@ -25,7 +26,14 @@ export function bookingsOfCustomer(shop: Shop, customerId: string): Booking[] {
   return BOOKINGS_BY_CUSTOMER.of(shop.bookings).get(customerId)?.slice().reverse() ?? [];
 }
 
-/** The booking that "Same as last time" repeats. */
+/** The booking that "Same as last time" repeats. One from the old book goes by its own day. */
 export function lastBookingOf(shop: Shop, customerId: string): Booking | undefined {
-  return bookingsOfCustomer(shop, customerId).find(({ status }) => status !== 'Cancelled');
+  let last: Booking | undefined;
+  for (const booking of bookingsOfCustomer(shop, customerId)) {
+    if (booking.status === 'Cancelled') continue;
+    if (!last || bookedDayOf(booking) > bookedDayOf(last)) last = booking;
+    // All that were entered before this one were booked before it too.
+    if (!booking.bookedOn) break;
+  }
+  return last;
 }

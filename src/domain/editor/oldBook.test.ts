@@ -1,6 +1,7 @@
 import { SmallShop } from 'testing/smallShop';
 
 import { needsOldBook } from './oldBook';
+import { lastBookingOf } from '../bookings/ofCustomer';
 import { dayBookOf } from '../books/dayBook';
 import { saveEntry } from '../money/entries';
 
@@ -56,4 +57,14 @@ test('a booking made under a clock that said 2099 is mended by Booked on', () =>
   expect(() => small.save(form)).toThrow('Correct Booked on');
   expect(small.save({ ...form, bookedOn: '2027-03-09' }).dueDate).toBe('2027-03-17');
   expect(takings('2027-03-09', '2099-01-01')).toEqual([300, 0]);
+});
+
+test('an old order entered today is not what Same as last time repeats', () => {
+  const last = () => lastBookingOf(small.shop, small.asha)?.number;
+  small.book({ bookedOn: '2027-02-20' });
+  small.book({ bookedOn: '2026-11-02' });
+  expect(last()).toBe(1);
+  small.book();
+  small.book({ bookedOn: '2027-03-01' });
+  expect(last()).toBe(3);
 });
