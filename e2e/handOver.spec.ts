@@ -125,6 +125,7 @@ test('two of five pieces go early, a mistake is taken back, and the last collect
   await app.tap('Increase Shirt', 'Increase Trouser', 'Increase Trouser');
   await expect(app.button('Increase Trouser')).toBeDisabled();
   await app.type({ 'Amount received at shop': '1,000' });
+  await app.sees('₹1,000 will still be due.');
   await app.tap('Hand over these');
   await app.sees('3 of 5 given', 'Paid ₹1,300');
 
@@ -163,5 +164,14 @@ for (const [asks, way, answer] of [
     await expect(app.button(answer)).toBeEnabled();
     await app.tap(answer);
     await app.sees(/^Booking 1 (collected|cancelled)$/);
+  });
+}
+
+for (const amount of ['300', '']) {
+  test(`cancelling with ₹${amount || 0} held says that pieces have gone`, async ({ app }) => {
+    await startWith(app, 'InProgress', () => ({ amount }));
+    await app.tap('Bookings', /^Booking 1,/, 'Hand over', 'Only some pieces');
+    await app.tap('Increase Shirt', 'Hand over these', 'Cancel booking');
+    await app.sees(/The customer already has 1 of its 2 pieces\.$/);
   });
 }

@@ -5,12 +5,15 @@ import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Dialog } from '@/components/Dialog';
 import { Column } from '@/components/layout';
+import { Warning } from '@/components/Notice';
 import { Caption, Text } from '@/components/Text';
+import { pieceCount, piecesGiven } from '@/domain/bookings/pieces';
 import { sumFormSchema } from '@/domain/flow/forms';
 import { cancelBooking, type Sum } from '@/domain/flow/moves';
 import { heldOn } from '@/domain/money/bill';
 import { standingWith } from '@/domain/money/entryForm';
 import type { Booking, Method } from '@/domain/schema/records';
+import { joinPresent } from '@/domain/values/text';
 import { useApply } from '@/hooks/useApply';
 import { useMoney } from '@/hooks/useStores';
 
@@ -37,6 +40,9 @@ export function CancelDialog({ booking, onDone, onClose }: Props): ReactElement 
 
   const { id, number, status } = booking;
   const held = heldOn(booking);
+  const given = piecesGiven(booking);
+  const givenNotice =
+    given > 0 && `The customer already has ${given} of its ${pieceCount(booking)} pieces.`;
   const confirmation = `Booking ${number} cancelled`;
   const cancel = (returned?: Sum): void =>
     apply(cancelBooking(id, status, returned), confirmation, onDone, undo);
@@ -50,7 +56,10 @@ export function CancelDialog({ booking, onDone, onClose }: Props): ReactElement 
     return (
       <ConfirmDialog
         title={TITLE}
-        message={`Booking ${number} stays in the history, with nothing due.`}
+        message={joinPresent(
+          [`Booking ${number} stays in the history, with nothing due.`, givenNotice],
+          ' ',
+        )}
         yes="Cancel booking"
         no="Keep it"
         onYes={() => cancel()}
@@ -94,6 +103,7 @@ export function CancelDialog({ booking, onDone, onClose }: Props): ReactElement 
       <Text tone="softInk">
         {`Booking ${number} holds ${money(held)} received at shop. Money that you keep can still be returned later.`}
       </Text>
+      <Warning message={givenNotice} />
       <MethodField control={choice.control} name="method" label="Returned by" />
       <Column gap="close">
         <Button

@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/layout';
 import { Warning } from '@/components/Notice';
+import { Caption } from '@/components/Text';
 import { otherAmountSchema, otherAmountTerms, shortfallOf } from '@/domain/flow/forms';
 import { handOver } from '@/domain/flow/handOver';
 import { dueOn } from '@/domain/money/bill';
@@ -56,10 +57,17 @@ interface Props {
 /** A hand-over at which the customer gives something other than the balance. */
 export function OtherAmountDialog({ booking, ...rest }: Props): ReactElement {
   const money = useMoney();
+
+  function underAmount(typed: string): ReactElement {
+    const excess = excessNotice(standingWith(booking, 'payment', typed), money);
+    if (excess) return <Warning message={excess} />;
+    return <Caption>{`Of ${money(dueOn(booking))} due`}</Caption>;
+  }
+
   return (
     <FormDialog
       {...rest}
-      title={`Hand over, ${money(dueOn(booking))} due`}
+      title="Another amount"
       schema={otherAmountSchema}
       firstValues={(): Values => ({ amount: '', method: 'Cash', rest: 'due' })}
       change={(answer) => handOver(booking, otherAmountTerms(booking, answer))}
@@ -72,9 +80,7 @@ export function OtherAmountDialog({ booking, ...rest }: Props): ReactElement {
           label="Amount received at shop"
           required
           autoFocus
-          below={(typed) => (
-            <Warning message={excessNotice(standingWith(booking, 'payment', typed), money)} />
-          )}
+          below={underAmount}
         />
       )}
     </FormDialog>

@@ -67,8 +67,10 @@ export function SomePiecesDialog({ booking, ...handlers }: Props): ReactElement 
   const offered = piecesWithShop(booking);
 
   function underAmount(typed: string): ReactElement {
-    const excess = excessNotice(standingWith(booking, 'payment', typed), money);
+    const after = standingWith(booking, 'payment', typed);
+    const excess = excessNotice(after, money);
     if (excess) return <Warning message={excess} />;
+    if (after) return <Caption>{`${money(after.amount)} will still be due.`}</Caption>;
     return <Caption>{standingWords(standingOf(booking), money)}</Caption>;
   }
 

@@ -65,7 +65,7 @@ export const paymentSchema = field.record({
   receivedAt: field.instant('Payment time'),
 });
 
-export const moneyReturnSchema = field.record({
+const moneyReturnSchema = field.record({
   ...moneyEntry,
   returnedAt: field.instant('Return time'),
 });
