@@ -9,6 +9,7 @@ import { deleteProduct, productFormSchema, saveProduct } from '@/domain/stock/pr
 import { daysAfter } from '@/domain/values/dates';
 
 import { BOOKING_ACTIONS } from './randomBookingAction';
+import { MEASURING_ACTIONS } from './randomMeasuring';
 import {
   AMOUNTS,
   any,
@@ -46,6 +47,8 @@ function priceEntry(list: PriceList): Maker {
 /** Every change that a user can make, from text as a form would hold it. The rules may refuse one. */
 export const ACTIONS: Record<string, Maker> = {
   ...BOOKING_ACTIONS,
+  ...MEASURING_ACTIONS,
+  deleteSet: deletion('measurementSets'),
   deleteBooking: deletion('bookings'),
   customer: (shop, random) => {
     const typed = {

@@ -1,4 +1,6 @@
 import { givenSummary, piecesWithCustomer, piecesWithShop } from '@/domain/bookings/pieces';
+import { payAccount } from '@/domain/books/accountPayment';
+import { ONE_OFF_PACKAGE } from '@/domain/editor/oneOff';
 import { saveBooking } from '@/domain/editor/save';
 import {
   bookingValues,
@@ -20,6 +22,7 @@ import type { Change, Shop } from '@/domain/shop/shop';
 import { daysAfter } from '@/domain/values/dates';
 
 import type { Random } from './random';
+import { anyWearer, withAnyFigures } from './randomMeasuring';
 import {
   AMOUNTS,
   any,
@@ -36,7 +39,7 @@ import { TODAY } from './smallShop';
 const onBooking = (make: (booking: Booking, random: Random, shop: Shop) => Change | undefined) =>
   onAny((shop) => shop.bookings, make);
 
-function filledIn(values: BookingValues, shop: Shop, random: Random): Change {
+function filledIn(values: BookingValues, shop: Shop, random: Random): BookingValues {
   const offer = any(shop.stitchingPackages, random);
   const service = any(shop.extraServices, random);
   const added = {
@@ -46,11 +49,12 @@ function filledIn(values: BookingValues, shop: Shop, random: Random): Change {
     quantity: String(1 + random.below(99)),
     agreedPrice: random.pick(['', '', '0', ...AMOUNTS]),
     tailor: maybeWord(random),
+    wearer: anyWearer(random),
     fabric: maybeWord(random),
     itemNotes: maybeWord(random),
     fabricMetres: random.pick(['', '0', ...MEASURES]),
   };
-  return saveBooking({
+  return {
     ...values,
     customerId: (random.chance(0.6) && any(shop.customers, random)?.id) || '',
     addingCustomer: true,
@@ -75,7 +79,7 @@ function filledIn(values: BookingValues, shop: Shop, random: Random): Change {
       oldBillNumber: random.pick(['', 'B-17', '०४२']),
       stage: random.pick(STAGES),
     }),
-  });
+  };
 }
 
 const blankForm = (random: Random, saved?: Booking) =>
@@ -98,9 +102,23 @@ function moneyEntry(kind: EntryKind): Maker {
 }
 
 export const BOOKING_ACTIONS: Record<string, Maker> = {
-  book: (shop, random) => filledIn(blankForm(random), shop, random),
+  book: (shop, random) => saveBooking(filledIn(blankForm(random), shop, random)),
+  bookMeasured: (shop, random) =>
+    saveBooking(withAnyFigures(filledIn(blankForm(random), shop, random), shop, random)),
+  bookOneOff: (shop, random) => {
+    const form = filledIn(blankForm(random), shop, random);
+    const job = {
+      packageId: ONE_OFF_PACKAGE.id,
+      work: word(random),
+      agreedPrice: random.pick(AMOUNTS),
+    };
+    return saveBooking({ ...form, items: form.items.map((item) => ({ ...item, ...job })) });
+  },
+  correctFigures: onBooking((booking, random, shop) =>
+    saveBooking(withAnyFigures(blankForm(random, booking), shop, random)),
+  ),
   editBooking: onBooking((booking, random, shop) =>
-    filledIn(blankForm(random, booking), shop, random),
+    saveBooking(filledIn(blankForm(random, booking), shop, random)),
   ),
   bookAgain: onBooking((booking, random) =>
     saveBooking({
@@ -138,6 +156,15 @@ export const BOOKING_ACTIONS: Record<string, Maker> = {
     (booking) => takeBackPieces(booking, piecesWithCustomer(booking).slice(0, 1)),
   ),
   pay: moneyEntry('payment'),
+  payAccount: onBooking(({ customerId }, random) => {
+    const typed = {
+      amount: random.pick(AMOUNTS),
+      method: random.pick(METHODS),
+      day: TODAY,
+      note: '',
+    };
+    return payAccount(customerId, { ...entryFormSchema.parse(typed), id: random.uuid() });
+  }),
   returnMoney: moneyEntry('return'),
   deleteMoneyEntry: onBooking((booking, random) => {
     const entry = any(entriesOf(booking), random);

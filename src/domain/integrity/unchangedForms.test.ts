@@ -10,11 +10,13 @@ import { saveBooking } from '../editor/save';
 import { bookingValues } from '../editor/values';
 import { garmentTypeFormSchema, garmentTypeValues, saveGarmentType } from '../garments/types';
 import { saveSet } from '../measurements/saveSet';
+import { namedAsToday } from '../measurements/sets';
 import { entriesOf, saveEntry } from '../money/entries';
 import { entryFormSchema, entryValues } from '../money/entryForm';
 import { priceEntryFormSchema, priceEntryValues, savePriceEntry } from '../prices/priceLists';
 import { saveSettings, settingsFormSchema, settingsValues } from '../settings/form';
 import type { Collection } from '../shop/collections';
+import { findRecord } from '../shop/lookup';
 import { Refusal } from '../shop/refusal';
 import type { Change, Shop } from '../shop/shop';
 import { saveStockEntry, stockEntryFormSchema, stockEntryValues } from '../stock/entries';
@@ -61,9 +63,16 @@ function unchangedSaves(small: SmallShop): Record<Collection | 'settings', Chang
   };
 }
 
+/** A person's sets are always shown under today's field names, so they are compared under those. */
 function everyField(shop: Shop): object {
+  const measurementSets = shop.measurementSets.map((set) => ({
+    ...set,
+    ...namedAsToday(set, findRecord(shop, 'garmentTypes', set.garmentTypeId)),
+  }));
   return JSON.parse(
-    JSON.stringify(shop, (key, value) => (key === 'updatedAt' ? undefined : value)),
+    JSON.stringify({ ...shop, measurementSets }, (key, value) =>
+      key === 'updatedAt' ? undefined : value,
+    ),
   );
 }
 
