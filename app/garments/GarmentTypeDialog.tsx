@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { TextField } from '@/components/form/TextField';
 import { ToggleField } from '@/components/form/ToggleField';
@@ -35,7 +35,7 @@ export function GarmentTypeDialog({ saved, fieldsOnly, ...handlers }: Props): Re
   const id = useRecordId(saved);
   const draftWarning = useDraftWarning('garmentTypes', id);
   const knowsUse = useIsWhole() && saved !== undefined && !fieldsOnly;
-  const inUse = useMemo(() => knowsUse && isInUse(shop, 'garmentTypes', id), [knowsUse, shop, id]);
+  const inUse = knowsUse && isInUse(shop, 'garmentTypes', id);
 
   return (
     <FormDialog

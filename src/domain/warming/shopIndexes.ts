@@ -5,6 +5,7 @@ import { DIRECTORY } from '../customers/directory';
 import { NAME_SOUNDS } from '../customers/similar';
 import { REGISTER } from '../garments/registerIndex';
 import type { LiveIndex } from '../indexes/liveIndex';
+import { USE_INDEXES } from '../integrity/usage';
 import { SETS_BY_CUSTOMER } from '../measurements/ofCustomer';
 import { ID_INDEXES } from '../shop/lookup';
 import type { Collection, Collections, RecordOf } from '../shop/shop';
@@ -17,8 +18,15 @@ type Indexes = { [Name in Collection]?: readonly LiveIndex<RecordOf[Name], unkno
  */
 export const SHOP_INDEXES: Indexes = {
   customers: [ID_INDEXES.customers, DIRECTORY, NAME_SOUNDS],
-  bookings: [ID_INDEXES.bookings, BOOKINGS_BY_CUSTOMER, BOOKINGS_BY_MONEY_DAY, DEBTS, REGISTER],
-  measurementSets: [SETS_BY_CUSTOMER, ID_INDEXES.measurementSets],
+  bookings: [
+    ID_INDEXES.bookings,
+    BOOKINGS_BY_CUSTOMER,
+    BOOKINGS_BY_MONEY_DAY,
+    DEBTS,
+    REGISTER,
+    USE_INDEXES.bookings,
+  ],
+  measurementSets: [SETS_BY_CUSTOMER, ID_INDEXES.measurementSets, USE_INDEXES.measurementSets],
 };
 
 /** Short enough that a key pressed during a slice is still drawn in the same frame. */
