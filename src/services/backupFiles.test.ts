@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { piecesOf } from '@/domain/backup/text';
 import { disk } from 'testing/fakeFileSystem';
@@ -34,10 +35,21 @@ beforeEach(() => {
 });
 
 test('any kind of file can be picked, and its copy is deleted once read', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   userPicks('{"a":"₹"}');
   expect(await pick()).toBe('{"a":"₹"}');
   expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory: false });
   expect([...disk.files.keys()]).toEqual([PICKED]);
+});
+
+test("on iOS the picker's own copy is deleted too, whether the file is read or refused", async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  userPicks('{}');
+  await pick();
+  expect(disk.files.size).toBe(0);
+  userPicks('{}', 5e8);
+  await expect(pick()).rejects.toThrow('larger than the limit');
+  expect(disk.files.size).toBe(0);
 });
 
 test('a large file is never asked for whole, and letters that span two pieces survive', async () => {

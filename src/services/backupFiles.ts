@@ -27,9 +27,15 @@ export const backupFiles: Files = {
     const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
     if (!assets?.[0]) return undefined;
     const { uri, size } = assets[0];
-    return readThroughCopy(new File(uri), (nextBytes) =>
-      read({ size: size ?? 0, read: (_start, length) => nextBytes(length) }),
-    );
+    const picked = new File(uri);
+    try {
+      return await readThroughCopy(picked, (nextBytes) =>
+        read({ size: size ?? 0, read: (_start, length) => nextBytes(length) }),
+      );
+    } finally {
+      // iOS always hands over a copy, which would outlive Erase. Android gives the user's own file.
+      if (Platform.OS === 'ios' && picked.exists) picked.delete();
+    }
   },
 
   share: async (name, mediaType, write) => {
