@@ -46,9 +46,11 @@ export interface Repository {
   save: (shop: Shop) => Promise<void>;
   /** Puts another shop in place of whatever is stored, readable or not, as one commit. */
   replace: (shop: Shop, onProgress?: OnProgress) => Promise<void>;
+  /** Puts a new shop in place of whatever is stored, and keeps no damaged text. */
+  erase: () => Promise<Shop>;
   /** What can wait until after a load or commit: old pages, mended pages and the safety copy. */
   tidy: () => Promise<void>;
-  /** After an erase: waits until the old records have left the safety copy and the damaged texts. */
+  /** After an erase: waits until the old records have left the safety copy. */
   purge: () => Promise<void>;
   /** Upgraded to the current format. The caller checks their shape. */
   readDrafts: () => Promise<unknown[]>;
@@ -93,13 +95,27 @@ export function createRepository(place: StoragePlace, { now, newId }: Sources): 
     return next.shop;
   }
 
-  async function commit(shop: Shop, base: Paged, onProgress?: OnProgress): Promise<Shop> {
-    const layout = await ledger.commit(shop, base, { onProgress, first: damagedTexts.setAside });
+  const newGeneration = (): Paged => ({ generation: newId(), layout: EMPTY_LAYOUT });
+
+  async function commit(
+    shop: Shop,
+    base: Paged,
+    onProgress?: OnProgress,
+    first = damagedTexts.setAside,
+  ): Promise<Shop> {
+    const layout = await ledger.commit(shop, base, { onProgress, first });
     return hold({ shop, paged: { generation: base.generation, layout, shop } });
   }
 
   function replace(shop: Shop, onProgress?: OnProgress): Promise<Shop> {
-    return commit(shop, { generation: newId(), layout: EMPTY_LAYOUT }, onProgress);
+    return commit(shop, newGeneration(), onProgress);
+  }
+
+  /** The damaged text goes ahead of the commit, since no later launch would remove it. */
+  async function erase(): Promise<Shop> {
+    const shop = await commit(newShop(newId), newGeneration(), undefined, damagedTexts.erase);
+    damagedTexts.hold(new Map());
+    return shop;
   }
 
   async function examineAll(onProgress: OnProgress): Promise<Shop> {
@@ -173,6 +189,7 @@ export function createRepository(place: StoragePlace, { now, newId }: Sources): 
       salvaged ? commit(salvaged.shop, salvaged.paged, onProgress) : whole().shop,
     save: async (shop) => void (await commit(shop, whole().paged)),
     replace: async (shop, onProgress) => void (await replace(shop, onProgress)),
+    erase,
     tidy: async () => {
       if (!held) return;
       await log.attempt('Could not mark the store as used', marker.set);
@@ -181,7 +198,6 @@ export function createRepository(place: StoragePlace, { now, newId }: Sources): 
       if (latest) safetyCopy?.follow(latest);
     },
     purge: async () => {
-      await log.attempt('Could not erase the damaged text', damagedTexts.erase);
       const latest = ledger.latest();
       if (latest) await safetyCopy?.keepOnly(latest);
     },

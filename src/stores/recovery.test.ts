@@ -161,6 +161,38 @@ test.each(['nothing', 'a page', 'the root'])(
   },
 );
 
+describe('erasing a damaged shop', () => {
+  async function damaged(): Promise<Phone> {
+    const phone = await Phone.holding(androidStore, SHOP);
+    phone.safetyDisk.values.clear();
+    edit(phone.disk, pageOn(phone.disk, 'customers'), '"name"', '"namd"');
+    return phone;
+  }
+
+  test('needs no room for the damaged text, and no later save brings it back', async () => {
+    const phone = await damaged();
+    const { wholeShop } = await phone.launch(new Run(), bytesOn(phone.disk) + 20_000);
+    await wholeShop.erase();
+    await wholeShop.replaceWith(IMPORTED);
+    expect(keysWith(phone.disk, '"namd"')).toEqual([]);
+  });
+
+  test('leaves no damaged text behind an empty shop, wherever it is killed', async () => {
+    const kept = await damaged();
+    await kept.launchAndKeep();
+    for (let killAt = 0, wasKilled = true; wasKilled; killAt += 1) {
+      const [phone, run] = [kept.copy(), new Run()];
+      const { wholeShop } = await phone.launch(run);
+      run.steps = 0;
+      run.outcomeOf = (step) => (step < killAt ? 'works' : 'kill');
+      await wholeShop.erase().catch(() => undefined);
+      wasKilled = run.steps > killAt;
+      const isErased = shopOf(await phone.launch()).bookings.length === 0;
+      expect(isErased ? keysWith(phone.disk, '"namd"') : []).toEqual([]);
+    }
+  });
+});
+
 describe('a store of format 1', () => {
   const stored = () => Phone.storing(browserStore, format1Store(80));
   const keyOf = ({ disk }: Phone, collection: string, position = 0) =>

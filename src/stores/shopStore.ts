@@ -37,6 +37,7 @@ export interface ShopStore extends StoreApi<ShopState> {
    */
   apply: (change: Change, onSaved?: () => void) => Promise<void>;
   replace: (shop: Shop, onProgress?: OnProgress) => Promise<void>;
+  erase: () => Promise<void>;
   keepSalvage: (onProgress?: OnProgress) => Promise<void>;
   refreshToday: () => void;
 }
@@ -129,6 +130,7 @@ export function createShopStore(
         await repository.replace(shop, onProgress);
         return shop;
       }),
+    erase: () => insteadOfHistory(repository.erase),
     keepSalvage: (onProgress) => insteadOfHistory(() => repository.keepSalvage(onProgress)),
     refreshToday: () => {
       const today = dayOf(now());

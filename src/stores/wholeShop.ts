@@ -1,6 +1,6 @@
 import { readBackup, type Backup } from '@/domain/backup/read';
 import type { OnProgress } from '@/domain/shop/progress';
-import { newShop, type Shop } from '@/domain/shop/shop';
+import type { Shop } from '@/domain/shop/shop';
 import type { Repository } from '@/storage/repository';
 
 import { createBackups, type Backups } from './backups';
@@ -37,13 +37,17 @@ export function createWholeShop({
   draft,
   launch,
 }: Parts): WholeShop {
-  const { files, newId } = services;
+  const { files } = services;
   const backups = createBackups(services, repository, shop);
+
+  function showReplacement(): void {
+    draft.clear();
+    launch.setState({ phase: { name: 'ready' } });
+  }
 
   async function replaceWith(next: Shop, onProgress?: OnProgress): Promise<void> {
     await shop.replace(next, onProgress);
-    draft.clear();
-    launch.setState({ phase: { name: 'ready' } });
+    showReplacement();
   }
 
   return {
@@ -55,7 +59,8 @@ export function createWholeShop({
     },
     replaceWith,
     erase: async () => {
-      await replaceWith(newShop(newId));
+      await shop.erase();
+      showReplacement();
       await backups.forget();
       // Unlike any other change, this one is not done until the old records are gone everywhere.
       // The queue gets to this after it has removed the old pages.
