@@ -135,6 +135,9 @@ test('a shop is warned at four fifths of a limit, and not at 50,000 bookings', (
     });
   expect(grown(500)).toBeUndefined();
   expect(grown(800)).toBe('Bookings: the shop has 80,000, and the app holds at most 1,00,000.');
+  expect(sizeWarning({ ...shop, garmentTypes: times(2_001, shop.garmentTypes.slice(0, 1)) })).toBe(
+    'Garment types: the shop has 2,001. Its backups cannot be imported until it has at most 2,000.',
+  );
   const wordy = shop.bookings.map((booking) => ({ ...booking, notes: 'क'.repeat(2000) }));
   expect(grown(400, wordy)).toMatch(
     /^A backup is now about 3\d\d MB. The app cannot import one over 400 MB.$/,

@@ -38,5 +38,9 @@ export function sizeWarning(shop: Collections): string | undefined {
   );
   if (!crowded) return undefined;
   const { title, most } = COLLECTION_RULES[crowded];
-  return `${title}: the shop has ${groupDigits(shop[crowded].length)}, and the app holds at most ${groupDigits(most)}.`;
+  const [count, limit] = [shop[crowded].length, most].map(groupDigits);
+  // Format 1 had no such limits, and a shop that passed one still opens.
+  return shop[crowded].length > most
+    ? `${title}: the shop has ${count}. Its backups cannot be imported until it has at most ${limit}.`
+    : `${title}: the shop has ${count}, and the app holds at most ${limit}.`;
 }
