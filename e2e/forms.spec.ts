@@ -164,6 +164,26 @@ test('the Yes of a destructive question is never under the tap that asked it', a
   await app.sees('Paid ₹300');
 });
 
+test('nor does a finger that taps on between the two answers slip onto Yes', async ({
+  app,
+  page,
+}) => {
+  await app.tap('Bookings', /^Booking 1,/, 'Delete');
+  const { x, y, height } = (await app.button('Delete').boundingBox())!;
+  const clientY = y + height / 2;
+  await app.tap('Keep it');
+
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1_000));
+  await app.button('Delete').dispatchEvent('click', { clientX: x - 6, clientY });
+  for (let taps = 0; taps < 2; taps += 1) {
+    await page.clock.runFor(500);
+    await page.mouse.click(x + 8, clientY);
+  }
+  await page.clock.resume();
+  await app.tap('Keep it');
+  await app.sees('Paid ₹300');
+});
+
 test("a toast's action is offered only on the screen where it was earned", async ({ app }) => {
   await app.tap('Bookings', /^Booking 1,/, 'Mark in progress');
   await app.offers('Undo');

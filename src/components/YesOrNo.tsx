@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
-import { space } from '@/theme/measures';
+import { size, space } from '@/theme/measures';
 
 import { Button } from './Button';
 import { useIsShort } from './KeyboardSpace';
 import { Column, Row } from './layout';
-import { placeOfLastTap } from './TapShield';
+import { placeOfLastTap, shieldUntilPause } from './TapShield';
 
 export interface YesOrNoProps {
   /** The words of the button that goes ahead, and of the one that does not. */
@@ -30,7 +30,11 @@ export function YesOrNo({ yes, no, onYes, onNo }: YesOrNoProps): ReactElement {
     if (!tap) return;
     row.current?.measure((_x, _y, width, height, left, top) => {
       const isLevel = tap.y > top - space.gutter && tap.y < top + height + space.gutter;
-      if (isLevel && tap.x > left + width / 2) setSwapped(true);
+      if (!isLevel) return;
+      const pastMiddle = tap.x - (left + width / 2);
+      if (pastMiddle > 0) setSwapped(true);
+      // Near the middle, a fingertip is over both answers whichever way round they are.
+      if (Math.abs(pastMiddle) < size.target / 2) shieldUntilPause();
     });
   }
   // The dialog moves when the keyboard goes, which is no layout event for this row.
