@@ -8,7 +8,7 @@ import { packagesForType } from '@/domain/garments/typesPackages';
 import { fieldsInUse } from '@/domain/measurements/fields';
 import type { GarmentType } from '@/domain/schema/records';
 import { countOf } from '@/domain/values/format';
-import { joinPresent } from '@/domain/values/text';
+import { isolated, joinPresent } from '@/domain/values/text';
 import { useMoney, useShop } from '@/hooks/useStores';
 
 import { GarmentTypeDialog } from './GarmentTypeDialog';
@@ -28,7 +28,10 @@ export function GarmentTypes({ tabs }: { tabs: ReactElement }): ReactElement {
     const offers = packagesForType(shop, id);
     const named = offers
       .slice(0, MOST_NAMED)
-      .map(({ name, price, active }) => `${name} ${money(price)}${active ? '' : ' (inactive)'}`);
+      .map(
+        ({ name, price, active }) =>
+          `${isolated(name)} ${money(price)}${active ? '' : ' (inactive)'}`,
+      );
     const more = offers.length - named.length;
     const measured = fieldsInUse(measurementFields).length;
     return joinPresent([

@@ -9,7 +9,8 @@ import { isolated, joinPresent } from '../values/text';
 import { fromThousandths, toThousandths } from '../values/typedNumber';
 
 export function garmentAndCount(shop: Shop, item: BookingItem): string {
-  return `${requireRecord(shop, 'garmentTypes', item.garmentTypeId).name} × ${item.quantity}`;
+  const { name } = requireRecord(shop, 'garmentTypes', item.garmentTypeId);
+  return `${isolated(name)} × ${item.quantity}`;
 }
 
 /** "Shirt × 2 + 3 more" */

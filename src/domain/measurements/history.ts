@@ -4,6 +4,7 @@ import { isSameWearer, namedAsToday, valueIn, wearersOf } from './sets';
 import { convertLength } from './typing';
 import type { GarmentType, MeasurementSet, TakenFigures } from '../schema/records';
 import type { Shop } from '../shop/shop';
+import { isolated } from '../values/text';
 
 export interface WearerSets {
   /** Blank for the customer. */
@@ -37,12 +38,12 @@ export function changesBetween(
   const write = earlier.unit === later.unit ? formatFigure : formatLength;
   const changed = namedAsToday(later, type).figures.flatMap(({ key, label, value }) => {
     const before = valueIn(earlier, key);
-    if (before === undefined) return [`${label} added`];
+    if (before === undefined) return [`${isolated(label)} added`];
     if (convertLength(before, earlier.unit, later.unit) === value) return [];
-    return [`${label} ${write(before, earlier.unit)} to ${write(value, later.unit)}`];
+    return [`${isolated(label)} ${write(before, earlier.unit)} to ${write(value, later.unit)}`];
   });
   const dropped = namedAsToday(earlier, type).figures.filter(
     ({ key }) => valueIn(later, key) === undefined,
   );
-  return [...changed, ...dropped.map(({ label }) => `${label} left out`)];
+  return [...changed, ...dropped.map(({ label }) => `${isolated(label)} left out`)];
 }

@@ -10,6 +10,7 @@ import type {
 } from '../schema/records';
 import type { Shop } from '../shop/shop';
 import { formatDay } from '../values/dates';
+import { isolated } from '../values/text';
 
 /** The text of each field that was typed in, by its key. A field not named keeps its start. */
 export type Typed = Record<string, string>;
@@ -98,7 +99,7 @@ function noteOn(
     const change = Math.abs(inches - inchesBefore);
     if (change <= Math.max(FAR_INCHES, inchesBefore * FAR_SHARE)) return undefined;
     const write = last.unit === unit ? formatFigure : formatLength;
-    return `${label} was ${write(before, last.unit)}, now ${write(value, unit)}`;
+    return `${isolated(label)} was ${write(before, last.unit)}, now ${write(value, unit)}`;
   }
   if (
     !usual ||
@@ -109,7 +110,7 @@ function noteOn(
   const [from, to] = [usual.from, usual.to].map((end) =>
     Math.round(convertLength(end, 'in', unit)),
   );
-  return `${label} is usually ${from} to ${to} ${unit} for an adult`;
+  return `${isolated(label)} is usually ${from} to ${to} ${unit} for an adult`;
 }
 
 export interface RowReading {
@@ -139,7 +140,7 @@ export function readSheet(sheet: Sheet, typed: Typed = {}): SheetReading {
     const { value, problem, note } = readRow(row, textIn(row, typed), sheet);
     if (value !== undefined) reading.figures.push({ key, label, value });
     if (note) reading.notes.push(note);
-    if (problem) reading.unreadable ??= `${label}: ${problem}`;
+    if (problem) reading.unreadable ??= `${isolated(label)}: ${problem}`;
   }
   return reading;
 }

@@ -181,3 +181,16 @@ test('the chosen roll is remembered for slips, and open orders stay on A4', () =
   expect(sizeOf({ kind: 'openOrders' })).toBe('A4');
   expect(sizeOf({ kind: 'ready', bookingId })).toBeUndefined();
 });
+
+test('an Urdu garment or currency symbol leaves the figures beside it in their order', () => {
+  const small = new PaperShop();
+  small.apply(({ settings, garmentTypes }) => ({
+    settings: { ...settings, currencySymbol: 'د.إ' },
+    garmentTypes: garmentTypes.map((type) =>
+      type.id === small.shirt ? { ...type, name: 'قمیض' } : type,
+    ),
+  }));
+  const { bookingId } = small;
+  expect(text(small, { kind: 'ticket', bookingId })).toContain('\u2068قمیض\u2069 × 2');
+  expect(text(small, { kind: 'slip', bookingId })).toContain('2 × \u200e\u2068د.إ400\u2069');
+});

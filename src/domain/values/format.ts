@@ -1,3 +1,4 @@
+import { isolated } from './text';
 import { toThousandths } from './typedNumber';
 
 /** Indian grouping, done here because `Intl` differs from phone to phone. */
@@ -12,7 +13,7 @@ function paisePart(paise: number): string {
 /** Paise as "₹1,23,750", "₹649.50" or "-₹150.50". */
 export function formatMoney(paise: number, symbol: string): string {
   if (paise < 0) return `-${formatMoney(-paise, symbol)}`;
-  return `${symbol}${groupDigits(Math.floor(paise / 100))}${paisePart(paise)}`;
+  return isolated(`${symbol}${groupDigits(Math.floor(paise / 100))}${paisePart(paise)}`);
 }
 
 /** Paise as the text of a form field or a spreadsheet's cell: "649.50". */
