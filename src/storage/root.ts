@@ -1,3 +1,4 @@
+import { rememberEach } from '@/domain/arrays/remember';
 import type { Settings } from '@/domain/schema/records';
 
 import { nameIn, pageKey } from './keys';
@@ -35,12 +36,13 @@ export interface StoredPage extends Stamp, Pick<Page, 'rank' | 'records'> {
   shelf: Shelf;
 }
 
-export function listingOf({ key = '', records }: Page): ListedPage {
+/** Remembered, since every save lists every page. */
+export const listingOf = rememberEach(({ key = '', records }: Page): ListedPage => {
   const first = records[0]?.number;
   return first === undefined
     ? [nameIn(key), records.length]
     : [nameIn(key), records.length, first, records.at(-1)?.number];
-}
+});
 
 export function keyOfListed(shelf: Shelf, [name]: ListedPage): string {
   return pageKey(collectionOn(shelf), name);

@@ -1,3 +1,5 @@
+import { changes } from '@/domain/arrays/changes';
+import { positionIn } from '@/domain/arrays/sorted';
 import { isActive } from '@/domain/bookings/status';
 import type { Booking, Settings } from '@/domain/schema/records';
 import { COLLECTIONS, forEachCollection, type Collection } from '@/domain/shop/collections';
@@ -60,10 +62,38 @@ export function isAllWritten(pages: readonly Page[]): boolean {
   return pages.every(({ key }) => key !== undefined);
 }
 
+function shelfOf({ status }: Booking): Shelf {
+  return isActive(status) ? 'openBookings' : 'bookings';
+}
+
 export function recordsFor(shop: Shop, shelf: Shelf): readonly StoredRecord[] {
   if (collectionOn(shelf) !== 'bookings') return shop[collectionOn(shelf)];
-  const isOpenShelf = shelf === 'openBookings';
-  return shop.bookings.filter(({ status }) => isActive(status) === isOpenShelf);
+  return shop.bookings.filter((booking) => shelfOf(booking) === shelf);
+}
+
+/**
+ * A shelf's records after a change, given the pages that held them before it, or undefined if the
+ * change left the shelf alone. Asking every booking for its status would slow each save of a large shop.
+ */
+export function recordsAfter(
+  before: Shop,
+  after: Shop,
+  shelf: Shelf,
+  pages: readonly Page[],
+): readonly StoredRecord[] | undefined {
+  const collection = collectionOn(shelf);
+  if (before[collection] === after[collection]) return undefined;
+  if (collection !== 'bookings') return after[collection];
+
+  const { removed, added } = changes(before.bookings, after.bookings);
+  const isHere = (booking: Booking): boolean => shelfOf(booking) === shelf;
+  if (!removed.some(isHere) && !added.some(isHere)) return undefined;
+  const records = recordsOn(pages) as Booking[];
+  const placeOf = ({ number }: Booking): number =>
+    positionIn(records, (record) => record.number < number);
+  for (const booking of removed.filter(isHere)) records.splice(placeOf(booking), 1);
+  for (const booking of added.filter(isHere)) records.splice(placeOf(booking), 0, booking);
+  return records;
 }
 
 export function recordsOn(pages: readonly Page[]): StoredRecord[] {

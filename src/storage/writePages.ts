@@ -6,7 +6,15 @@ import type { StoragePlace } from './keyValueStore';
 import { pageLimit, planPages } from './paging';
 import type { Stamp, StoredPage } from './root';
 import { seal } from './seal';
-import { collectionOn, isAllWritten, recordsFor, SHELVES, type Layout, type Page } from './shelves';
+import {
+  collectionOn,
+  isAllWritten,
+  recordsAfter,
+  recordsFor,
+  SHELVES,
+  type Layout,
+  type Page,
+} from './shelves';
 
 /** A shop and the pages that it came from. */
 export interface Paged {
@@ -44,9 +52,13 @@ export async function writePages(
   let done = 0;
   for (const shelf of SHELVES) {
     const collection = collectionOn(shelf);
-    if (base.shop?.[collection] === shop[collection] && isAllWritten(layout[shelf])) continue;
+    const records =
+      base.shop && isAllWritten(layout[shelf])
+        ? recordsAfter(base.shop, shop, shelf, layout[shelf])
+        : recordsFor(shop, shelf);
+    if (!records) continue;
     const pages: Page[] = [];
-    for (const planned of planPages(layout[shelf], recordsFor(shop, shelf), pageLimit(shelf))) {
+    for (const planned of planPages(layout[shelf], records, pageLimit(shelf))) {
       if (!('json' in planned)) {
         pages.push(planned);
         continue;

@@ -1,5 +1,6 @@
 import { isActive, isDueToday, isOverdue, STATUS_LABELS } from './status';
 import { rememberEach } from '../arrays/remember';
+import { liveIndex } from '../indexes/liveIndex';
 import type { Booking } from '../schema/records';
 import type { Shop } from '../shop/shop';
 import type { Day } from '../values/dates';
@@ -40,9 +41,15 @@ function byDue(left: Booking, right: Booking): number {
   );
 }
 
+export const ACTIVE_BOOKINGS = liveIndex<Booking, Set<Booking>>({
+  create: () => new Set(),
+  add: (active, booking) => isActive(booking.status) && active.add(booking),
+  remove: (active, booking) => active.delete(booking),
+});
+
 /** Soonest due first. */
 export const activeBookings = rememberEach((bookings: readonly Booking[]): readonly Booking[] =>
-  bookings.filter(({ status }) => isActive(status)).sort(byDue),
+  [...ACTIVE_BOOKINGS.of(bookings)].sort(byDue),
 );
 
 /** Whether a filter lists closed bookings, which are missing until the history has been read. */

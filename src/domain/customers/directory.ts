@@ -15,7 +15,7 @@ export interface Listing {
   order: string;
 }
 
-export function listingOf(customer: Customer): Listing {
+function listingOf(customer: Customer): Listing {
   const { id, name, phone, altPhone } = customer;
   const key = searchKey(name);
   return {
@@ -27,7 +27,7 @@ export function listingOf(customer: Customer): Listing {
   };
 }
 
-export function byName(left: Listing, right: Listing): number {
+function byName(left: Listing, right: Listing): number {
   return left.order < right.order ? -1 : 1;
 }
 

@@ -1,4 +1,4 @@
-import { answering, byName, listingOf } from './directory';
+import { answering, DIRECTORY } from './directory';
 import { soundAlike, soundOf, type Sound } from './sound';
 import { liveIndex } from '../indexes/liveIndex';
 import type { Customer } from '../schema/records';
@@ -48,12 +48,13 @@ export function similarCustomers(shop: Shop, query: string): Customer[] {
     exact: answering(term),
     alike: soundingLike(shop, term),
   }));
-  return [...new Set(tests.flatMap(({ alike }) => [...alike]))]
-    .map(listingOf)
+  const candidates = new Set(tests.flatMap(({ alike }) => [...alike]));
+  if (candidates.size === 0) return [];
+  return DIRECTORY.of(shop.customers)
+    .listings.filter(({ customer }) => candidates.has(customer))
     .filter((listing) =>
       tests.every(({ exact, alike }) => alike.has(listing.customer) || exact(listing)),
     )
     .filter((listing) => !tests.every(({ exact }) => exact(listing)))
-    .sort(byName)
     .map(({ customer }) => customer);
 }

@@ -1,4 +1,5 @@
 import { BOOKINGS_BY_CUSTOMER } from '../bookings/ofCustomer';
+import { ACTIVE_BOOKINGS } from '../bookings/queries';
 import { BOOKINGS_BY_MONEY_DAY } from '../books/dayBook';
 import { DEBTS } from '../books/dues';
 import { DIRECTORY } from '../customers/directory';
@@ -20,6 +21,7 @@ export const SHOP_INDEXES: Indexes = {
   customers: [ID_INDEXES.customers, DIRECTORY, NAME_SOUNDS],
   bookings: [
     ID_INDEXES.bookings,
+    ACTIVE_BOOKINGS,
     BOOKINGS_BY_CUSTOMER,
     BOOKINGS_BY_MONEY_DAY,
     DEBTS,
