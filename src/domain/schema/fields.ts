@@ -114,12 +114,18 @@ const DATE_AND_TIME = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d[\d:.]*(Z|[+-]\d\d:?\d\d)?$/
 function inUtc(text: string): string {
   if ((text[10] === 'T' && text.endsWith('Z')) || !DATE_AND_TIME.test(text)) return text;
   const moment = parseISO(text);
-  return Number.isNaN(moment.getTime()) ? text : moment.toISOString();
+  // A time at the very edge of the calendar has no such form, and is kept as it came.
+  const year = moment.getUTCFullYear();
+  return year >= 0 && year <= 9999 ? moment.toISOString() : text;
 }
 
 export function instant(label: string): Rule<string> {
   const message = `${label} must be a real date and time, written like 2027-03-10T06:30:00Z`;
-  return z.string(message).max(40, message).overwrite(inUtc).check(z.iso.datetime(message));
+  return z
+    .string(message)
+    .max(40, message)
+    .overwrite(inUtc)
+    .check(z.iso.datetime({ offset: true, local: true, error: message }));
 }
 
 export function flag(label: string): Rule<boolean> {
