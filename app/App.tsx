@@ -7,7 +7,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { BehindDialogs } from '@/components/Dialog';
+import { BehindDialogs } from '@/components/BehindDialogs';
 import { ICON_FONT } from '@/components/Icon';
 import { KeyboardSpace } from '@/components/KeyboardSpace';
 import { TapShield } from '@/components/TapShield';

@@ -1,6 +1,6 @@
 import { ONE_OFF_PACKAGE } from '@/domain/editor/oneOff';
 import { saveStockEntry } from '@/domain/stock/entries';
-import { saveProduct } from '@/domain/stock/products';
+import { saveProduct } from '@/domain/stock/productForm';
 import { SmallShop } from 'testing/smallShop';
 
 import { expect, test } from './app';

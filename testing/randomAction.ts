@@ -5,7 +5,8 @@ import { CATEGORIES, ENTRY_TYPES, UNITS } from '@/domain/schema/records';
 import { saveSettings, settingsFormSchema } from '@/domain/settings/form';
 import { deleteRecord } from '@/domain/shop/deletion';
 import { deleteStockEntry, saveStockEntry, stockEntryFormSchema } from '@/domain/stock/entries';
-import { deleteProduct, productFormSchema, saveProduct } from '@/domain/stock/products';
+import { productFormSchema, saveProduct } from '@/domain/stock/productForm';
+import { deleteProduct } from '@/domain/stock/products';
 import { daysAfter } from '@/domain/values/dates';
 
 import { BOOKING_ACTIONS } from './randomBookingAction';

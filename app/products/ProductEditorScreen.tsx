@@ -13,7 +13,7 @@ import {
   productValues,
   relabelling,
   saveProduct,
-} from '@/domain/stock/products';
+} from '@/domain/stock/productForm';
 import { hasNamesake } from '@/domain/values/namesake';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSaveForm } from '@/hooks/useSaveForm';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { PaperProvider } from 'react-native-paper';
 
+import { BehindDialogs } from '@/components/BehindDialogs';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { BehindDialogs } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { Scroller } from '@/components/Scroller';

@@ -1,32 +1,16 @@
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
-import { create } from 'zustand';
 
 import { corner, size, space } from '@/theme/measures';
 
+import { useOpenDialogs } from './BehindDialogs';
 import { useIsShort } from './KeyboardSpace';
 import { useScene } from './scene';
 import { Scroller } from './Scroller';
 import { shieldUntilPause } from './TapShield';
 import { Heading } from './Text';
 import { AnsweredContext, HeldAnswers, HeldFields, useIsWriting } from './Writing';
-
-const useOpenDialogs = create(() => ({ count: 0 }));
-
-export function useIsDialogOpen(): boolean {
-  return useOpenDialogs(({ count }) => count > 0);
-}
-
-/** Wraps the screens, and takes them from screen readers and the Tab key while a dialog is open. */
-export function BehindDialogs({ children }: { children: ReactNode }): ReactElement {
-  const covered = useIsDialogOpen();
-  return (
-    <View collapsable={false} aria-hidden={covered} {...{ inert: covered }} style={styles.behind}>
-      {children}
-    </View>
-  );
-}
 
 interface Props {
   title: string;
@@ -90,7 +74,6 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  behind: { flex: 1 },
   // On iOS Paper draws two layers and gives the limits to the inner one, so any less would clip it.
   dialog: {
     maxHeight: '100%',

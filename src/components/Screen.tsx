@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { lift, space } from '@/theme/measures';
 import { palette } from '@/theme/palette';
 
-import { useIsDialogOpen } from './Dialog';
+import { useIsDialogOpen } from './BehindDialogs';
 import { Header, type HeaderProps } from './Header';
 import { useIsShort } from './KeyboardSpace';
 import { centredColumn, Column } from './layout';

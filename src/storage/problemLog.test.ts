@@ -1,8 +1,11 @@
-import { memoryStore } from './memoryStore';
+import { digest } from 'testing/testDevice';
+
+import { memoryMarker, memoryStore } from './memoryStore';
 import { createNotes } from './notes';
 import { createProblemLog } from './problemLog';
 
-const logOn = (store = memoryStore()) => createProblemLog(createNotes(store), () => new Date(0));
+const logOn = (store = memoryStore()) =>
+  createProblemLog(createNotes({ store, marker: memoryMarker(), digest }), () => new Date(0));
 const written = () => new Promise(setImmediate);
 
 test('it keeps the kind of an error and never its words, and counts repeats across launches', async () => {

@@ -1,19 +1,15 @@
-import { z } from 'zod';
-
 import { SaveFailure } from './errors';
 import type { DeviceNotes } from './notes';
 
 const NOTE = 'problems';
 const MOST_ENTRIES = 50;
 
-const problemSchema = z.object({
-  at: z.iso.datetime(),
-  what: z.string(),
-  cause: z.string().optional(),
-  times: z.int(),
-});
-
-export type Problem = z.infer<typeof problemSchema>;
+export interface Problem {
+  at: string;
+  what: string;
+  cause?: string;
+  times: number;
+}
 
 /** What went wrong without stopping the app. `what` is a fixed sentence, never a record's text. */
 export interface ProblemLog {
@@ -51,8 +47,8 @@ export function createProblemLog(notes: DeviceNotes, now: () => Date): ProblemLo
   let writing = Promise.resolve();
 
   async function read(): Promise<Problem[]> {
-    earlier ??= notes.read(NOTE).then(
-      (stored) => z.array(problemSchema).catch([]).parse(stored),
+    earlier ??= notes.read<Problem[]>(NOTE).then(
+      (stored) => stored ?? [],
       () => [],
     );
     const before = await earlier;

@@ -68,7 +68,7 @@ interface Sources {
 
 export function createRepository(place: StoragePlace, { now, newId }: Sources): Repository {
   const { store, safetyStore, marker, digest } = place;
-  const notes = createNotes(store);
+  const notes = createNotes(place);
   const log = createProblemLog(notes, now);
   const ledger = createLedger(place, now, log);
   const damagedTexts = createDamagedTexts(store, newId);

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { backupHistorySchema, type BackupHistory } from '@/domain/backup/history';
+import type { BackupHistory } from '@/domain/backup/history';
 import type { Repository } from '@/storage/repository';
 
 import { createQueue } from './queue';
@@ -30,7 +30,7 @@ export function createBackupNote({ notes, log }: Repository): BackupNote {
   async function latest(): Promise<BackupHistory> {
     const known = store.getState().history;
     if (known) return known;
-    const history = backupHistorySchema.safeParse(await notes.read(NAME)).data ?? {};
+    const history = (await notes.read<BackupHistory>(NAME)) ?? {};
     store.setState({ history });
     return history;
   }

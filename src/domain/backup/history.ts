@@ -1,7 +1,4 @@
-import { z } from 'zod';
-
 import { positionIn } from '../arrays/sorted';
-import * as field from '../schema/fields';
 import type { Shop } from '../shop/shop';
 import { dayOfInstant, daysAfter, type Day } from '../values/dates';
 
@@ -10,33 +7,29 @@ const BOOKINGS_IN_A_DAY = 10;
 const DAYS_IN_A_WEEK = 7;
 export const KEPT_IN_FOLDER = 7;
 
-const lastBackupSchema = z.object({
-  at: field.instant('Backup time'),
-  nextBookingNumber: z.int(),
+export interface LastBackup {
+  at: string;
+  nextBookingNumber: number;
   /** Something has been saved since. */
-  isBehind: z.boolean(),
-});
+  isBehind: boolean;
+}
 
-const dailyFolderSchema = z.object({
-  uri: z.string(),
-  name: z.string(),
+export interface DailyFolder {
+  uri: string;
+  name: string;
   /** The backups that the app wrote there and read back, oldest first. It deletes no others. */
-  files: z.array(z.string()),
+  files: string[];
   /** A file that was begun and never read back. */
-  unfinished: z.string().optional(),
-  last: lastBackupSchema.optional(),
-});
+  unfinished?: string;
+  last?: LastBackup;
+}
 
 /** What this phone knows of its backups. */
-export const backupHistorySchema = z.object({
+export interface BackupHistory {
   /** The last file of any kind that was exported, written to a folder or imported. */
-  last: lastBackupSchema.optional(),
-  folder: dailyFolderSchema.optional(),
-});
-
-export type LastBackup = z.infer<typeof lastBackupSchema>;
-export type DailyFolder = z.infer<typeof dailyFolderSchema>;
-export type BackupHistory = z.infer<typeof backupHistorySchema>;
+  last?: LastBackup;
+  folder?: DailyFolder;
+}
 
 /** The history after a save. */
 export function markedBehind({ last, folder }: BackupHistory): BackupHistory {

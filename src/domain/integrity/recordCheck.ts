@@ -28,7 +28,7 @@ export function checkAlone<Name extends Collection>(
   collection: Name,
   candidate: unknown,
 ): Checked<RecordOf[Name]> {
-  const checked = checkAgainst(COLLECTION_RULES[collection].schema, candidate);
+  const checked = checkAgainst(COLLECTION_RULES[collection].schema(), candidate);
   const problem = 'record' in checked && FURTHER_CHECKS[collection]?.(checked.record);
   return problem ? { problem } : checked;
 }

@@ -20,7 +20,7 @@ import { findRecord } from '../shop/lookup';
 import { Refusal } from '../shop/refusal';
 import type { Change, Shop } from '../shop/shop';
 import { saveStockEntry, stockEntryFormSchema, stockEntryValues } from '../stock/entries';
-import { productFormSchema, productValues, saveProduct } from '../stock/products';
+import { productFormSchema, productValues, saveProduct } from '../stock/productForm';
 
 /** Each record's form, opened and saved with all its fields, as if every one had been retyped. */
 function unchangedSaves(small: SmallShop): Record<Collection | 'settings', Change[]> {

@@ -1,20 +1,37 @@
 import type { z } from 'zod';
 
 import { Refusal } from './refusal';
-import * as records from '../schema/records';
+import {
+  bookingSchema,
+  customerSchema,
+  extraServiceSchema,
+  garmentTypeSchema,
+  measurementSetSchema,
+  productSchema,
+  stitchingPackageSchema,
+  stockEntrySchema,
+  type Booking,
+  type Customer,
+  type ExtraService,
+  type GarmentType,
+  type MeasurementSet,
+  type Product,
+  type StitchingPackage,
+  type StockEntry,
+} from '../schema/records';
 import { groupDigits } from '../values/format';
 
 export interface RecordOf {
-  customers: records.Customer;
-  garmentTypes: records.GarmentType;
-  stitchingPackages: records.StitchingPackage;
-  extraServices: records.ExtraService;
+  customers: Customer;
+  garmentTypes: GarmentType;
+  stitchingPackages: StitchingPackage;
+  extraServices: ExtraService;
   /** Kept in order of their numbers. */
-  bookings: records.Booking;
-  measurementSets: records.MeasurementSet;
-  products: records.Product;
+  bookings: Booking;
+  measurementSets: MeasurementSet;
+  products: Product;
   /** Kept in the order entered, which breaks ties within a date. */
-  stockEntries: records.StockEntry;
+  stockEntries: StockEntry;
 }
 
 export type Collection = keyof RecordOf;
@@ -33,7 +50,8 @@ interface CollectionRules<Entry> {
   title: string;
   /** No save goes past this many records, and no import does. */
   most: number;
-  schema: z.ZodType<Entry>;
+  /** Asked for when a record is checked, so that a launch need not load zod. */
+  schema: () => z.ZodType<Entry>;
   references: readonly Reference<Entry>[];
 }
 
@@ -46,21 +64,21 @@ export const COLLECTION_RULES: { [Name in Collection]: CollectionRules<RecordOf[
     noun: 'customer',
     title: 'Customers',
     most: 100_000,
-    schema: records.customerSchema,
+    schema: () => customerSchema,
     references: [],
   },
   garmentTypes: {
     noun: 'garment type',
     title: 'Garment types',
     most: 2_000,
-    schema: records.garmentTypeSchema,
+    schema: () => garmentTypeSchema,
     references: [],
   },
   stitchingPackages: {
     noun: 'package',
     title: 'Packages',
     most: 5_000,
-    schema: records.stitchingPackageSchema,
+    schema: () => stitchingPackageSchema,
     references: [
       {
         to: 'garmentTypes',
@@ -73,14 +91,14 @@ export const COLLECTION_RULES: { [Name in Collection]: CollectionRules<RecordOf[
     noun: 'service',
     title: 'Services',
     most: 5_000,
-    schema: records.extraServiceSchema,
+    schema: () => extraServiceSchema,
     references: [],
   },
   bookings: {
     noun: 'booking',
     title: 'Bookings',
     most: 100_000,
-    schema: records.bookingSchema,
+    schema: () => bookingSchema,
     references: [
       {
         to: 'customers',
@@ -108,7 +126,7 @@ export const COLLECTION_RULES: { [Name in Collection]: CollectionRules<RecordOf[
     noun: 'measurement set',
     title: 'Measurement sets',
     most: 300_000,
-    schema: records.measurementSetSchema,
+    schema: () => measurementSetSchema,
     references: [
       {
         to: 'customers',
@@ -127,14 +145,14 @@ export const COLLECTION_RULES: { [Name in Collection]: CollectionRules<RecordOf[
     noun: 'product',
     title: 'Products',
     most: 20_000,
-    schema: records.productSchema,
+    schema: () => productSchema,
     references: [],
   },
   stockEntries: {
     noun: 'stock entry',
     title: 'Stock entries',
     most: 300_000,
-    schema: records.stockEntrySchema,
+    schema: () => stockEntrySchema,
     references: [
       {
         to: 'products',

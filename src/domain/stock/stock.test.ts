@@ -1,15 +1,8 @@
 import { SmallShop } from 'testing/smallShop';
 
 import { deleteStockEntry, saveStockEntry, stockEntryFormSchema } from './entries';
-import {
-  deleteProduct,
-  isLowStock,
-  lowStockByUrgency,
-  productsByName,
-  productValues,
-  relabelling,
-  saveProduct,
-} from './products';
+import { productValues, relabelling, saveProduct } from './productForm';
+import { deleteProduct, isLowStock, lowStockByUrgency, productsByName } from './products';
 import type { StockEntry } from '../schema/records';
 
 let small: SmallShop;
