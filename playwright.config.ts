@@ -2,6 +2,15 @@ import { defineConfig } from '@playwright/test';
 
 const PORT = Number(process.env.TEST_PORT ?? 4173);
 
+/** Another release's web build, whose launch the benchmark times beside this one's. */
+export const BASELINE = process.env.BENCH_BASELINE;
+export const BASELINE_PORT = PORT + 100;
+
+function serve(folder: string, port: number) {
+  const env = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
+  return { command: `npx expo serve "${folder}" --port ${port}`, port, env };
+}
+
 function launchOptions(...args: string[]) {
   return {
     executablePath: process.env.CHROMIUM_PATH || undefined,
@@ -25,11 +34,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: launchOptions(),
   },
-  webServer: {
-    command: `npx expo serve dist/web --port ${PORT}`,
-    port: PORT,
-    env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
-  },
+  webServer: [serve('dist/web', PORT), ...(BASELINE ? [serve(BASELINE, BASELINE_PORT)] : [])],
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     {
@@ -42,7 +47,7 @@ export default defineConfig({
       name: 'bench',
       testDir: 'bench',
       testMatch: 'run.ts',
-      timeout: 3_600_000,
+      timeout: 7_200_000,
       // Without its JIT, Chromium runs JavaScript at about the pace of a phone's Hermes.
       use: {
         hasTouch: true,
