@@ -9,11 +9,11 @@ import { Scroller } from '@/components/Scroller';
 import { formatDayWithWeekday } from '@/domain/values/dates';
 import { useIsWhole, useShop, useToday } from '@/hooks/useStores';
 
-import type { RouteProps } from '../routes';
-import { SafetyCopyWarning } from '../recovery/SafetyCopyWarning';
 import { CountTiles } from './CountTiles';
 import { DraftCard } from './DraftCard';
 import { LowStockCard } from './LowStockCard';
+import { SafetyCopyWarning } from '../recovery/SafetyCopyWarning';
+import type { RouteProps } from '../routes';
 import { TodayCard } from './TodayCard';
 
 const MENU = [
