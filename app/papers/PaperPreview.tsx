@@ -9,6 +9,8 @@ import { Scroller } from '@/components/Scroller';
 import { Caption, Heading, Text } from '@/components/Text';
 import type { Block, Line, Paper } from '@/domain/papers/paper';
 
+const MOST_BLOCKS_DRAWN_AT_ONCE = 30;
+
 function PaperLine({ line }: { line: Line }): ReactElement {
   switch (line.kind) {
     case 'amount':
@@ -64,8 +66,14 @@ function Letterhead({ title, lines }: NonNullable<Paper['head']>): ReactElement 
   );
 }
 
+interface Props {
+  paper: Paper;
+  /** Follows the paper, unless that is a long one. */
+  choices: ReactElement;
+}
+
 /** Only the blocks in sight are drawn. */
-function LongPreview({ paper: { head, blocks } }: { paper: Paper }): ReactElement {
+function ListedPreview({ paper: { head, blocks, long }, choices }: Props): ReactElement {
   const entries = useMemo(
     () => blocks.map((block, position) => ({ id: String(position), block })),
     [blocks],
@@ -75,19 +83,16 @@ function LongPreview({ paper: { head, blocks } }: { paper: Paper }): ReactElemen
       entries={entries}
       header={head && <Letterhead {...head} />}
       renderRow={({ block }) => <PaperBlock block={block} />}
+      footer={long ? undefined : <Column gap="between">{choices}</Column>}
       empty={<Caption>There are no open orders.</Caption>}
     />
   );
 }
 
-interface Props {
-  paper: Paper;
-  /** Follows the paper, unless that is a long one. */
-  choices: ReactElement;
-}
-
 export function PaperPreview({ paper, choices }: Props): ReactElement {
-  if (paper.long) return <LongPreview paper={paper} />;
+  if (paper.long || paper.blocks.length > MOST_BLOCKS_DRAWN_AT_ONCE) {
+    return <ListedPreview paper={paper} choices={choices} />;
+  }
   return (
     <Scroller>
       <Card>
