@@ -31,11 +31,25 @@ function byName(left: Listing, right: Listing): number {
   return left.order < right.order ? -1 : 1;
 }
 
-/** Every customer in order of name. Arrivals are sorted and merged in together. */
-export const DIRECTORY = liveIndex<Customer, { listings: Listing[]; arrivals: Listing[] }>({
-  create: () => ({ listings: [], arrivals: [] }),
-  add: ({ arrivals }, customer) => arrivals.push(listingOf(customer)),
-  settle: ({ listings, arrivals }) => mergeInto(listings, arrivals.splice(0).sort(byName), byName),
+interface Directory {
+  listings: Listing[];
+  /** Those that have yet to be merged in, by their `order`. */
+  arrivals: Map<string, Listing>;
+}
+
+/** Every customer in order of name. */
+export const DIRECTORY = liveIndex<Customer, Directory>({
+  create: () => ({ listings: [], arrivals: new Map() }),
+  add: ({ arrivals }, customer) => {
+    const listing = listingOf(customer);
+    arrivals.set(listing.order, listing);
+  },
+  settle: ({ listings, arrivals }) => {
+    // Without a JIT, sorting bare texts is several times quicker than calling a comparison.
+    const inOrder = [...arrivals.keys()].sort().map((order) => arrivals.get(order) as Listing);
+    mergeInto(listings, inOrder, byName);
+    arrivals.clear();
+  },
   remove: ({ listings }, customer) => {
     const { order } = listingOf(customer);
     listings.splice(

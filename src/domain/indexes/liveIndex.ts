@@ -7,7 +7,7 @@ interface IndexRules<Entry, Index> {
   create: () => Index;
   add: (index: Index, entry: Entry) => void;
   remove: (index: Index, entry: Entry) => void;
-  /** Runs after each batch of `add`, for work that is cheaper done once, such as sorting. */
+  /** Runs once every record is added, for work that is cheaper done once, such as sorting. */
   settle?: (index: Index) => void;
 }
 
@@ -51,8 +51,8 @@ export function liveIndex<Entry, Index>(rules: IndexRules<Entry, Index>): LiveIn
     const { index, list: begunOn } = build;
     const end = Math.min(begunOn.length, build.done + records);
     for (; build.done < end; build.done += 1) rules.add(index, begunOn[build.done] as Entry);
-    rules.settle?.(index);
     if (end < begunOn.length) return false;
+    rules.settle?.(index);
 
     const { removed, added } = changes(begunOn, list);
     for (const entry of removed) rules.remove(index, entry);

@@ -18,7 +18,7 @@ type Indexes = { [Name in Collection]?: readonly LiveIndex<RecordOf[Name], unkno
  * docs/rules/search.md gives what each one saves.
  */
 export const SHOP_INDEXES: Indexes = {
-  customers: [ID_INDEXES.customers, DIRECTORY, NAME_SOUNDS],
+  customers: [DIRECTORY, NAME_SOUNDS, ID_INDEXES.customers],
   bookings: [
     ID_INDEXES.bookings,
     ACTIVE_BOOKINGS,
