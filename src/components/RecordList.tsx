@@ -12,6 +12,9 @@ import { ListScroller } from './listScroller';
 /** FlashList lays out every entry it is given, so it gets more only as the user nears the end. */
 const FIRST_ROWS = 40;
 
+/** FlashList's own figure for a phone. In a browser it would draw twice as far out of sight. */
+const DRAW_DISTANCE = 250;
+
 const NO_ANCHORING = { disabled: true };
 
 export interface RecordListProps<Entry> {
@@ -57,6 +60,7 @@ export function RecordList<Entry extends { id: string }>(
       renderScrollComponent={ListScroller}
       CellRendererComponent={ListCell}
       data={shown}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => place(item)}
       onEndReached={() => setGrown({ view, rows: Math.max(rows, shown.length * 2) })}
