@@ -70,9 +70,7 @@ export function CustomerEditorScreen({
           name="notes"
           label="Notes"
           kind="notes"
-          below={() => (
-            <Caption>A good place for measurements: notes show while you take a booking.</Caption>
-          )}
+          below={() => <Caption>Notes show while you take a booking.</Caption>}
         />
       </Card>
       {sharingPhone.length > 0 && (

@@ -22,7 +22,7 @@ const MENU = [
     route: 'Customers',
     icon: 'customers',
     title: 'Customers',
-    hint: 'Phones, notes and what is owed',
+    hint: 'Phones, measurements and dues',
   },
   {
     route: 'Garments',
