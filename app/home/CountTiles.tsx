@@ -53,8 +53,8 @@ export function CountTiles(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { alignItems: 'stretch' },
-  // Three to a row, and fewer where large text needs the room.
-  cell: { flexGrow: 1, minWidth: '31%' },
+  grid: { alignItems: 'stretch', gap: 0, margin: -space.tight },
+  // Three of one width to a row, and fewer where large text needs the room.
+  cell: { flexGrow: 1, minWidth: '33.3%', padding: space.tight },
   tile: { minHeight: size.header, paddingHorizontal: space.between, paddingVertical: space.close },
 });

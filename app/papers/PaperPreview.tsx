@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Divided } from '@/components/Card';
 import { BillLine, Fact, Figure } from '@/components/Figure';
-import { Column, Row } from '@/components/layout';
+import { Column, Divider, Row } from '@/components/layout';
 import { RecordList } from '@/components/RecordList';
 import { Scroller } from '@/components/Scroller';
 import { Caption, Heading, Text } from '@/components/Text';
@@ -82,7 +82,12 @@ function ListedPreview({ paper: { head, blocks, long }, choices }: Props): React
     <RecordList
       entries={entries}
       header={head && <Letterhead {...head} />}
-      renderRow={({ block }) => <PaperBlock block={block} />}
+      renderRow={({ block }) => (
+        <Column gap="between">
+          {!block.continues && <Divider />}
+          <PaperBlock block={block} />
+        </Column>
+      )}
       footer={long ? undefined : <Column gap="between">{choices}</Column>}
       empty={<Caption>There are no open orders.</Caption>}
     />
