@@ -3,10 +3,12 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { customersSharingNewPhone } from '@/domain/editor/customerEntry';
 import { dueDateInWords } from '@/domain/editor/dueDate';
 import { saveBooking } from '@/domain/editor/save';
 import { bookingInEdit, type BookingValues } from '@/domain/editor/values';
+import { unusedFigures, type UnusedFigures } from '@/domain/measurements/itemOffers';
 import { takesPayments } from '@/domain/money/entries';
 import type { Customer } from '@/domain/schema/records';
 import { joinPresent } from '@/domain/values/text';
@@ -43,6 +45,7 @@ export function BookingEditor({ opening, onAnother }: Props): ReactElement {
   // The date field is far down the form, and a default that nobody saw is a missed promise.
   const dueDate = useWatch({ control: form.control, name: 'dueDate', exact: true });
   const [sharingPhone, setSharingPhone] = useState<Customer[]>([]);
+  const [unused, setUnused] = useState<UnusedFigures>();
   const [choosingDay, setChoosingDay] = useState(false);
   const afterSave = useRef<Props['onAnother']>(undefined);
 
@@ -52,7 +55,11 @@ export function BookingEditor({ opening, onAnother }: Props): ReactElement {
     confirmation: 'Booking saved',
     reveal: editor.unfold,
     mayProceed: (values) => {
-      const others = customersSharingNewPhone(values, stores.shop.getState().shop);
+      const { shop } = stores.shop.getState();
+      const figures = unusedFigures(values, shop);
+      setUnused(figures);
+      if (figures) return false;
+      const others = customersSharingNewPhone(values, shop);
       setSharingPhone(others);
       return others.length === 0;
     },
@@ -103,6 +110,19 @@ export function BookingEditor({ opening, onAnother }: Props): ReactElement {
         )}
       </FormScreen>
       {choosingDay && <DueDays onClose={() => setChoosingDay(false)} />}
+      {unused && (
+        <ConfirmDialog
+          title="Save without these figures?"
+          message={unused.message}
+          yes="Save without them"
+          no="Keep editing"
+          onYes={() => {
+            form.setValue('sheets', unused.sheetsWithout);
+            saving.save();
+          }}
+          onNo={() => setUnused(undefined)}
+        />
+      )}
       {sharingPhone.length > 0 && (
         <SharedPhoneDialog
           customers={sharingPhone}

@@ -58,3 +58,17 @@ export function similarCustomers(shop: Shop, query: string): Customer[] {
     .filter((listing) => !tests.every(({ exact }) => exact(listing)))
     .map(({ customer }) => customer);
 }
+
+function isWithin(part: string, whole: string): boolean {
+  const words = searchWords(whole).split(' ');
+  return searchWords(part)
+    .split(' ')
+    .every((typed) =>
+      words.some((word) => word.startsWith(typed) || soundAlike(soundOf(word), soundOf(typed))),
+    );
+}
+
+/** Whether one name is the other, cut short or spelt another way. A shared surname is not enough. */
+export function mayBeSameName(one: string, other: string): boolean {
+  return isWithin(one, other) || isWithin(other, one);
+}

@@ -2,7 +2,7 @@ import { listFigures, measure, measured } from 'testing/measuring';
 import { SmallShop, TODAY } from 'testing/smallShop';
 
 import { bookingsToUpdate, updateToLatest } from './activeBookings';
-import { offerFor, withOfferTaken } from './itemOffers';
+import { offerFor, unusedFigures, withOfferTaken } from './itemOffers';
 import { withoutFigures } from './itemTyping';
 import { historyOf, type Subject } from './sets';
 import { saveCustomer } from '../customers/form';
@@ -167,13 +167,41 @@ describe('one person’s figures stay theirs', () => {
   test.each([
     ['', '', 'Chest 40'],
     ['Ash', '', 'Chest 40'],
-    ['Mrs Rao', '90000 54321', 'Chest 40'],
+    ['Aasha', '90000 54321', 'Chest 40'],
+    ['आशा', '', 'Chest 40'],
+    ['Rohan Rao', '90000 54321', undefined],
+    ['Mr Rao', '90000 54321', undefined],
     ['Ravi', '', undefined],
     ['Asha', '9111122222', undefined],
   ])('measured as "%s" "%s", and then Asha is chosen', (name, phone, expected) => {
     const unknown = small.form({ customerId: '', newCustomer: { name, phone, altPhone: '' } });
     const form = { ...measured(small, unknown, { Chest: '40' }), customerId: small.asha };
     expect(onItems(small.save(form))).toEqual([expected]);
+  });
+
+  test.each([
+    ['Ravi Kumar', '9111122222', 'Chest 40'],
+    ['Ravee', '9111122223', 'Chest 40'],
+    ['Suresh', '9333344444', undefined],
+    ['Rekha', '9111122222', undefined],
+  ])('measured as Ravi, who is new, and then "%s" "%s" is typed', (name, phone, expected) => {
+    const newCustomer = { name: 'Ravi', phone: '9111122222', altPhone: '' };
+    const ravi = small.form({ customerId: '', addingCustomer: true, newCustomer });
+    const form = measured(small, ravi, { Chest: '40' });
+    const retyped = { ...form, newCustomer: { name, phone, altPhone: '' } };
+    expect(onItems(small.save(retyped))).toEqual([expected]);
+  });
+
+  test('only typed figures that no item would keep are asked about', () => {
+    const form = measured(small, small.form(), { Chest: '40' });
+    const moved = { ...form, customerId: meena };
+    expect(unusedFigures(moved, small.shop)).toEqual({
+      message: 'The Shirt figures typed for Asha Rao are left out.',
+      sheetsWithout: [],
+    });
+    for (const settled of [form, taken(moved), measured(small, moved, { Chest: '34' })]) {
+      expect(unusedFigures(settled, small.shop)).toBeUndefined();
+    }
   });
 
   test('a deleted customer takes their sets along, and a draft’s figures pass to nobody', () => {

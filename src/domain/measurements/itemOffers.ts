@@ -162,3 +162,24 @@ export function withOfferTaken(line: MeasuredLine, form: MeasuredForm, shop: Sho
   const sheets = offer.contents ? withSheet(line, form, shop, offer.contents) : form.sheets;
   return sheets.filter((sheet) => sheet !== offer.from);
 }
+
+export interface UnusedFigures {
+  message: string;
+  /** The form's sheets once the user has let these go. */
+  sheetsWithout: TypedSheet[];
+}
+
+/** Figures that were typed in this form, and that saving it as it stands would lose. */
+export function unusedFigures(form: MeasuredForm, shop: Shop): UnusedFigures | undefined {
+  const offers = form.items
+    .filter((line) => form.sheets.some(({ itemId }) => itemId === line.id))
+    .flatMap((line) => offerFor(line, form, shop) ?? [])
+    .filter(({ from, contents }) => from && contents);
+  if (offers.length === 0) return undefined;
+  return {
+    message: offers.map(({ message }) => message).join('\n'),
+    sheetsWithout: form.sheets.filter(
+      ({ itemId }) => !offers.some(({ from }) => from?.itemId === itemId),
+    ),
+  };
+}

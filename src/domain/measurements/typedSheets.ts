@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { isSameWearer, wearerMeant } from './sets';
 import { customersSharingPhone } from '../customers/search';
+import { mayBeSameName } from '../customers/similar';
 import { LENGTH_UNITS } from '../schema/records';
 import { findRecord } from '../shop/lookup';
 import type { Shop } from '../shop/shop';
-import { fold } from '../values/text';
 
 /**
  * What was typed for one item of the booking form, stamped with the person and garment it was typed
@@ -65,15 +65,18 @@ export function customerOn(form: MeasuredForm, shop: Shop): { id: string; name: 
   return chosen ?? { id: form.newCustomerId, name: form.newCustomer.name };
 }
 
-/** Someone who was measured as a new customer may turn out to be in the book already. */
-function isForCustomer(sheet: TypedSheet, customerId: string, shop: Shop): boolean {
-  const chosen = findRecord(shop, 'customers', customerId);
+/**
+ * Someone who was measured as a new customer may turn out to be in the book already. The name must
+ * agree even where the phone does, since a family shares its phone.
+ */
+function isForCustomer(sheet: TypedSheet, form: MeasuredForm, shop: Shop): boolean {
+  const chosen = findRecord(shop, 'customers', form.customerId);
   if (sheet.customerId !== '') return sheet.customerId === chosen?.id;
-  if (!chosen) return true;
   const { name, phone } = sheet.newCustomer;
-  return phone.trim() === ''
-    ? fold(chosen.name).includes(fold(name))
-    : customersSharingPhone(shop, '', [phone]).includes(chosen);
+  if (!mayBeSameName(name, customerOn(form, shop).name)) return false;
+  return (
+    !chosen || phone.trim() === '' || customersSharingPhone(shop, '', [phone]).includes(chosen)
+  );
 }
 
 /** The sheets typed for this line's person and garment, on any item. */
@@ -84,7 +87,7 @@ export function sheetsFitting(line: MeasuredLine, form: MeasuredForm, shop: Shop
     (sheet) =>
       sheet.garmentTypeId === line.garmentTypeId &&
       isSameWearer(wearerMeant(shop, customer, sheet.wearer), wearer) &&
-      isForCustomer(sheet, form.customerId, shop),
+      isForCustomer(sheet, form, shop),
   );
 }
 

@@ -21,7 +21,9 @@ import { useEditor, type ItemPlace } from '../editorContext';
 /** The form as it stands. Only a field that has a say in the figures draws them again. */
 function useFormValues(...alsoWatched: Path<BookingValues>[]): BookingValues {
   const { form } = useEditor();
-  useWatch({ control: form.control, name: ['customerId', 'sheets', ...alsoWatched], exact: true });
+  const name: Path<BookingValues>[] = ['customerId', 'sheets', ...alsoWatched];
+  if (form.getValues('sheets').length > 0) name.push('newCustomer.name');
+  useWatch({ control: form.control, name, exact: true });
   return form.getValues();
 }
 
