@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 
 export const PROJECT = fileURLToPath(new URL('..', import.meta.url));
 
-/** Runs a tool from the project's folder. Expo is told to ask no server for anything. */
+/** Runs a tool from the project's folder. Expo is put in offline mode, with no telemetry. */
 export function succeeds(command, args, env = {}) {
   const { status } = spawnSync(command, args, {
     cwd: PROJECT,

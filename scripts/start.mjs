@@ -2,5 +2,6 @@ import { ensurePackages } from './packages.mjs';
 import { run } from './run.mjs';
 
 ensurePackages();
-// Unless it is headless, Expo downloads React Native DevTools as it starts, even when offline.
-run('expo', ['start', '--go', ...process.argv.slice(2)], { EXPO_UNSTABLE_HEADLESS: '1' });
+// Even in offline mode, Expo tries to download React Native DevTools as it starts. Only its headless
+// mode does not, and that shows no QR code and takes no keys.
+run('expo', ['start', '--go', ...process.argv.slice(2)]);
