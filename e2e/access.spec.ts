@@ -32,8 +32,7 @@ for (const tour of TOURS) {
   test(`${tour.name}: axe finds nothing serious`, async ({ app, page }) => {
     const findings: string[] = [];
     await takeTour(app, tour, generateShop(40, 4, TODAY), async (name) => {
-      // A toast that is still fading in would be measured half transparent.
-      await page.clock.runFor(1_000);
+      await app.settle();
       findings.push(...(await seriousAxeFindings(page)).map((finding) => `${name}: ${finding}`));
     });
     expect(findings).toEqual([]);
@@ -53,7 +52,7 @@ for (const tour of TOURS) {
       await app.restart();
       const faults: string[] = [];
       await takeTour(app, tour, shopWithLongNames(), async (name) => {
-        await page.clock.runFor(500);
+        await app.settle();
         const found = await layoutFaults(page, SMALLEST_TEXT * text);
         faults.push(...found.map((fault) => `${name}: ${fault}`));
         await page.screenshot({ path: `dist/screenshots/${width}-${text * 100}/${name}.png` });

@@ -53,6 +53,21 @@ export class App {
     for (const name of names) await expect(this.button(name)).toHaveCount(0);
   }
 
+  /** Until a save has ended and its toast is in place. The page's clock does not hurry the storage. */
+  async settle(): Promise<void> {
+    const notes = (): Promise<string> =>
+      this.page
+        .locator('[role=alert], [role=status]')
+        .evaluateAll((all) =>
+          all.map((note) => note.textContent + Math.round(note.getBoundingClientRect().top)).join(),
+        );
+    let before: string;
+    do {
+      before = await notes();
+      await this.page.clock.runFor(500);
+    } while (before.includes('Saving…') || before !== (await notes()));
+  }
+
   async restart(): Promise<void> {
     await this.page.reload();
     await this.offers('Settings');

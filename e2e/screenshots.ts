@@ -11,6 +11,7 @@ for (const tour of TOURS) {
   test(tour.name, async ({ app, page }) => {
     await takeTour(app, tour, generateShop(200, 4, TODAY), async (name) => {
       await page.mouse.move(0, 0);
+      await app.settle();
       // Past any toast, and then past the ripple of the last tap.
       await page.clock.runFor(9_000);
       await page.waitForTimeout(300);
